@@ -1,0 +1,279 @@
+CREATE TYPE "public"."leave_status" AS ENUM('pending', 'approved', 'declined', 'proposed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."leave_type" AS ENUM('annual', 'unpaid', 'other');--> statement-breakpoint
+CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."holiday_region" AS ENUM('england-and-wales', 'scotland', 'northern-ireland', 'ireland', 'none');--> statement-breakpoint
+CREATE TYPE "public"."role_preset" AS ENUM('owner', 'manager', 'staff');--> statement-breakpoint
+CREATE TYPE "public"."rota_week_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TYPE "public"."time_entry_status" AS ENUM('open', 'closed', 'approved');--> statement-breakpoint
+CREATE TABLE "auth_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"membership_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"auth_session_id" uuid NOT NULL,
+	"predecessor_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "leave_charges" (
+	"leave_request_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"charged_days" numeric(10, 2) NOT NULL,
+	CONSTRAINT "leave_charges_leave_request_id_date_pk" PRIMARY KEY("leave_request_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "leave_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"type" "leave_type" NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"half_start" boolean DEFAULT false NOT NULL,
+	"half_end" boolean DEFAULT false NOT NULL,
+	"days" numeric(10, 2) NOT NULL,
+	"status" "leave_status" NOT NULL,
+	"proposed_start" date,
+	"proposed_end" date,
+	"note" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "leave_requests_date_order" CHECK (end_date >= start_date)
+);
+--> statement-breakpoint
+CREATE TABLE "contracts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"hours_per_week" numeric(10, 2) NOT NULL,
+	"annual_leave_days" numeric(10, 2) NOT NULL,
+	"hourly_rate" numeric(10, 2),
+	"working_weekdays" integer[] DEFAULT '{1,2,3,4,5}' NOT NULL,
+	"works_bank_holidays" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "contracts_unique_start_date" UNIQUE("membership_id","start_date"),
+	CONSTRAINT "contracts_non_negative" CHECK (hours_per_week >= 0 and annual_leave_days >= 0 and hourly_rate >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid,
+	"role_id" uuid NOT NULL,
+	"branch_ids" uuid[] NOT NULL,
+	"status" "membership_status" NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"payroll_number" text,
+	"date_of_birth" date,
+	"role_labels" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"linked_at" timestamp (3) with time zone,
+	"selected_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "memberships_unique_user" UNIQUE("user_id","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"path" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "branches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"radius_m" integer DEFAULT 150 NOT NULL,
+	"require_location" boolean DEFAULT false NOT NULL,
+	"swap_needs_approval" boolean DEFAULT false NOT NULL,
+	"min_cover" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "branches_complete_coordinates" CHECK ((lat is null) = (lng is null)),
+	CONSTRAINT "branches_required_location" CHECK (not require_location or lat is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "organisations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"holiday_region" "holiday_region" NOT NULL,
+	"leave_year_start_month" integer NOT NULL,
+	"currency" text DEFAULT 'GBP' NOT NULL,
+	"weekly_threshold_hours" numeric(10, 2),
+	"daily_threshold_hours" numeric(10, 2),
+	"overtime_multiplier" numeric(10, 2) DEFAULT 1 NOT NULL,
+	"pay_period" jsonb DEFAULT '{"type":"monthly","startDay":1}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "organisations_leave_year_start_month" CHECK (leave_year_start_month between 1 and 12)
+);
+--> statement-breakpoint
+CREATE TABLE "roles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"permissions" text[] NOT NULL,
+	"preset" "role_preset"
+);
+--> statement-breakpoint
+CREATE TABLE "published_shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"rota_week_id" uuid NOT NULL,
+	"membership_id" uuid,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL,
+	"break_min" integer DEFAULT 0 NOT NULL,
+	"label" text DEFAULT '' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"previous_times" jsonb,
+	CONSTRAINT "published_shifts_non_negative_break" CHECK (break_min >= 0),
+	CONSTRAINT "published_shifts_length" CHECK (extract(epoch from "end" - "start") / 60 - break_min between 1 and 960)
+);
+--> statement-breakpoint
+CREATE TABLE "rota_weeks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"status" "rota_week_status" DEFAULT 'draft' NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	CONSTRAINT "rota_weeks_unique_week" UNIQUE("branch_id","week_start"),
+	CONSTRAINT "rota_weeks_start_on_monday" CHECK (extract(isodow from week_start) = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"rota_week_id" uuid NOT NULL,
+	"membership_id" uuid,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL,
+	"break_min" integer DEFAULT 0 NOT NULL,
+	"label" text DEFAULT '' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"source_key" text,
+	CONSTRAINT "shifts_non_negative_break" CHECK (break_min >= 0),
+	CONSTRAINT "shifts_length" CHECK (extract(epoch from "end" - "start") / 60 - break_min between 1 and 960)
+);
+--> statement-breakpoint
+CREATE TABLE "sickness_episodes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"notes" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sickness_episodes_date_order" CHECK (end_date >= start_date)
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "time_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"date" date NOT NULL,
+	"clock_in" timestamp (3) with time zone NOT NULL,
+	"clock_out" timestamp (3) with time zone,
+	"breaks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"worked_minutes" integer DEFAULT 0 NOT NULL,
+	"late_minutes" integer DEFAULT 0 NOT NULL,
+	"in_lat" double precision,
+	"in_lng" double precision,
+	"offline" boolean DEFAULT false NOT NULL,
+	"flagged" boolean DEFAULT false NOT NULL,
+	"flag_reason" text,
+	"status" time_entry_status NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	CONSTRAINT "time_entries_time_order" CHECK (clock_out >= clock_in),
+	CONSTRAINT "time_entries_open_status" CHECK ((status = 'open') = (clock_out is null))
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_charges" ADD CONSTRAINT "leave_charges_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "branches" ADD CONSTRAINT "branches_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_shifts" ADD CONSTRAINT "published_shifts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_shifts" ADD CONSTRAINT "published_shifts_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_shifts" ADD CONSTRAINT "published_shifts_rota_week_id_rota_weeks_id_fk" FOREIGN KEY ("rota_week_id") REFERENCES "public"."rota_weeks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_shifts" ADD CONSTRAINT "published_shifts_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rota_weeks" ADD CONSTRAINT "rota_weeks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rota_weeks" ADD CONSTRAINT "rota_weeks_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_rota_week_id_rota_weeks_id_fk" FOREIGN KEY ("rota_week_id") REFERENCES "public"."rota_weeks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sickness_episodes" ADD CONSTRAINT "sickness_episodes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sickness_episodes" ADD CONSTRAINT "sickness_episodes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_shift_id_published_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "auth_sessions_by_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint
+CREATE INDEX "leave_requests_by_member" ON "leave_requests" USING btree ("membership_id","end_date");--> statement-breakpoint
+CREATE INDEX "memberships_by_organisation" ON "memberships" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("membership_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "branches_unique_name" ON "branches" USING btree ("org_id",lower(name));--> statement-breakpoint
+CREATE UNIQUE INDEX "roles_unique_name" ON "roles" USING btree ("org_id",lower(name));--> statement-breakpoint
+CREATE INDEX "published_shifts_by_week" ON "published_shifts" USING btree ("rota_week_id");--> statement-breakpoint
+CREATE INDEX "published_shifts_by_branch" ON "published_shifts" USING btree ("branch_id","date");--> statement-breakpoint
+CREATE INDEX "published_shifts_by_member" ON "published_shifts" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "shifts_by_week" ON "shifts" USING btree ("rota_week_id");--> statement-breakpoint
+CREATE INDEX "shifts_by_branch" ON "shifts" USING btree ("branch_id","date");--> statement-breakpoint
+CREATE INDEX "shifts_by_member" ON "shifts" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "sickness_episodes_by_member" ON "sickness_episodes" USING btree ("membership_id","start_date");--> statement-breakpoint
+CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("membership_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "time_entries_by_branch" ON "time_entries" USING btree ("branch_id","date");--> statement-breakpoint
+CREATE INDEX "time_entries_by_shift" ON "time_entries" USING btree ("shift_id");

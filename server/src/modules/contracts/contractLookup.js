@@ -1,0 +1,20 @@
+import { sql } from 'drizzle-orm';
+import { contracts } from '../../db/schema/memberships.js';
+import { defineStatement } from '../../db/statements.js';
+
+const selectContracts = defineStatement('select_contracts', (db) =>
+  db
+    .select()
+    .from(contracts)
+    .where(sql`${contracts.membershipId} = any(${sql.placeholder('membershipIds')})`)
+    .orderBy(contracts.startDate),
+);
+
+/** Maps each of `membershipIds` to its contract versions, oldest first. */
+export async function loadContractVersions(context, membershipIds) {
+  const versionsByMember = new Map(membershipIds.map((membershipId) => [membershipId, []]));
+  for (const contract of await selectContracts(context, { membershipIds })) {
+    versionsByMember.get(contract.membershipId).push(contract);
+  }
+  return versionsByMember;
+}

@@ -1,0 +1,59 @@
+import { inArray } from 'drizzle-orm';
+import { shifts } from '../../db/schema/rota.js';
+import { runTransaction } from '../../db/transaction.js';
+import { assessAssignment } from '../assignments/assessAssignment.js';
+import { loadSchedules } from '../assignments/scheduleLookup.js';
+import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
+import { describeShiftNotice } from '../shifts/shiftResponses.js';
+import { deferOverlapConstraints, upsertShifts } from '../shifts/shiftStorage.js';
+import { lockDraft } from './draftLookup.js';
+
+/** Returns the working-copy row that reverts a change. */
+export const buildRestoredShift = ({ before, after }) => ({
+  ...before,
+  version: (after?.version ?? 0) + 1,
+  sourceKey: after?.sourceKey,
+});
+
+function findRestoreBlocker(schedule, shift) {
+  if (!schedule || shift.hasTimeEntry) return null;
+  const scheduleAfterDiscard = {
+    ...schedule,
+    // A sick member's shift stays theirs.
+    absences: schedule.absences.filter(({ kind }) => kind === 'leave'),
+    shifts: schedule.shifts.filter(({ rotaWeekId }) => rotaWeekId !== shift.rotaWeekId),
+  };
+  return assessAssignment(scheduleAfterDiscard, shift).blocker;
+}
+
+/** Resets the working copy to the published copy. A shift that its assignee can no longer work is opened. */
+export function discardDraft(context, actor, rotaWeekId) {
+  return runTransaction(context, async (tx) => {
+    const { rotaWeek, membershipIds, changes } = await lockDraft(tx, actor, rotaWeekId);
+    const schedules = await loadSchedules(tx, actor.organisation, {
+      membershipIds,
+      fromDate: rotaWeek.weekStart,
+      toDate: rotaWeek.weekStart,
+    });
+
+    const addedShiftIds = changes.filter(({ before }) => !before).map(({ after }) => after.id);
+    const restorations = changes
+      .filter(({ before }) => before)
+      .map(buildRestoredShift)
+      .map((shift) => ({ shift, blocker: findRestoreBlocker(schedules.get(shift.membershipId), shift) }));
+
+    await deferOverlapConstraints(tx);
+    await tx.db.delete(shifts).where(inArray(shifts.id, addedShiftIds));
+    await upsertShifts(
+      tx,
+      shifts,
+      restorations.map(({ shift, blocker }) => (blocker ? { ...shift, membershipId: null } : shift)),
+    );
+    broadcastToManagers(tx, actor.orgId, ['rota']);
+
+    const openedShifts = restorations
+      .filter(({ blocker }) => blocker)
+      .map(({ shift, blocker }) => describeShiftNotice(shift, blocker.message));
+    return { rotaWeek, openedShifts };
+  });
+}

@@ -1,0 +1,121 @@
+import { and, between, eq, ne, or, sql } from 'drizzle-orm';
+import { memberships } from '../../db/schema/memberships.js';
+import { branches } from '../../db/schema/organisations.js';
+import { publishedShifts, shifts } from '../../db/schema/rota.js';
+import { defineStatement } from '../../db/statements.js';
+import { addDays } from '../../lib/dates.js';
+import { createForbiddenError } from '../../lib/errors.js';
+import { hasBranchPermission } from '../../lib/permissions.js';
+import { listAbsences } from '../absences/absenceLookup.js';
+import { getBranch } from '../branches/branchLookup.js';
+import { loadContractVersions } from '../contracts/contractLookup.js';
+import { loadDraft } from './draftLookup.js';
+import { ensureRotaWeek, findRotaWeek, listPublishedShifts } from './rotaWeekLookup.js';
+import { buildRotaWeekView } from './rotaWeekView.js';
+
+// The branch's active members, and anyone else who has a shift in the week.
+const selectRotaMembers = defineStatement('select_rota_members', (db) => {
+  const { id, orgId, userId, name, status, branchIds } = memberships;
+  const isBranchMember = and(eq(status, 'active'), sql`${sql.placeholder('branchId')} = any(${branchIds})`);
+  return db
+    .select({ id, userId, name, status, branchIds })
+    .from(memberships)
+    .where(
+      and(
+        eq(orgId, sql.placeholder('orgId')),
+        or(isBranchMember, sql`${id} = any(${sql.placeholder('assigneeIds')})`),
+      ),
+    )
+    .orderBy(name, id);
+});
+
+function buildOtherBranchShiftQuery(db, table, isPublishedCopy) {
+  const { id, membershipId, branchId, date, startTime, endTime, start, end, breakMin } = table;
+  return db
+    .select({
+      id,
+      membershipId,
+      date,
+      startTime,
+      endTime,
+      start,
+      end,
+      breakMin,
+      branchName: branches.name,
+      isPublishedCopy,
+    })
+    .from(table)
+    .innerJoin(branches, eq(branches.id, branchId))
+    .where(
+      and(
+        sql`${membershipId} = any(${sql.placeholder('membershipIds')})`,
+        between(date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
+        ne(branchId, sql.placeholder('branchId')),
+      ),
+    );
+}
+
+const selectOtherBranchShifts = defineStatement('select_other_branch_shifts', (db) =>
+  buildOtherBranchShiftQuery(db, shifts, sql`false`).unionAll(
+    buildOtherBranchShiftQuery(db, publishedShifts, sql`true`),
+  ),
+);
+
+async function loadWorkingCopy(context, branch, weekStart) {
+  const rotaWeek = await ensureRotaWeek(context, branch, weekStart);
+  const { workingShifts, membershipIds, changes } = await loadDraft(context, rotaWeek.id);
+  return { rotaWeek, shifts: workingShifts, assigneeIds: membershipIds, changes };
+}
+
+async function loadPublishedCopy(context, branch, weekStart) {
+  const rotaWeek = await findRotaWeek(context, branch.id, weekStart);
+  const weekShifts = rotaWeek ? await listPublishedShifts(context, rotaWeek.id) : [];
+  return {
+    rotaWeek,
+    shifts: weekShifts,
+    assigneeIds: weekShifts.map((shift) => shift.membershipId),
+    changes: [],
+  };
+}
+
+/** Returns the working copy to a holder of `rota.edit` at the branch, and the published copy to its other members. */
+export async function getRotaWeekView(context, actor, { branchId, weekStart }) {
+  const branch = await getBranch(context, actor, branchId);
+  if (!actor.accessibleBranchIds.includes(branchId))
+    throw createForbiddenError("That isn't one of your branches.");
+  const canEdit = hasBranchPermission(actor, 'rota.edit', [branchId]);
+
+  const loadCopy = canEdit ? loadWorkingCopy : loadPublishedCopy;
+  const copy = await loadCopy(context, branch, weekStart);
+  const members = await selectRotaMembers(context, {
+    orgId: actor.orgId,
+    branchId,
+    assigneeIds: copy.assigneeIds,
+  });
+
+  const range = {
+    membershipIds: members.map(({ id }) => id),
+    fromDate: weekStart,
+    toDate: addDays(weekStart, 6),
+  };
+  const [versionsByMember, absences, otherBranchShifts] = await Promise.all([
+    loadContractVersions(context, range.membershipIds),
+    listAbsences(context, range),
+    selectOtherBranchShifts(context, { ...range, branchId }),
+  ]);
+  return buildRotaWeekView(actor, {
+    ...copy,
+    branch,
+    weekStart,
+    canEdit,
+    members,
+    versionsByMember,
+    absences,
+    otherBranchShifts,
+  });
+}
+
+/** Replaces the `rotaWeek` row in the result of a change with the week's current view. */
+export async function attachRotaWeekView(context, actor, result) {
+  return { ...result, rotaWeek: await getRotaWeekView(context, actor, result.rotaWeek) };
+}

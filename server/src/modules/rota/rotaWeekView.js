@@ -1,0 +1,93 @@
+// Builds the response of the rota grid from loaded rows.
+import { groupBy } from '../../lib/collections.js';
+import { addDays, listDates } from '../../lib/dates.js';
+import { getVisibleAbsenceKind, isAbsentOn, isAssigneeAway } from '../absences/absenceRules.js';
+import { calculatePlannedHours, removeDuplicateCopies } from '../assignments/plannedHours.js';
+import { listBankHolidays } from '../bankHolidays/bankHolidays.js';
+import { getWeeklyThresholdMinutes } from '../contracts/contractTerms.js';
+import { describeShift } from '../shifts/shiftResponses.js';
+import { calculateCoverage } from './coverage.js';
+import { listRecipients } from './publishMessages.js';
+
+function describeDays(actor, dates, { branch, shifts, absences }) {
+  const bankHolidays = listBankHolidays(actor.organisation.holidayRegion, dates[0], dates.at(-1));
+  return dates.map((date) => ({
+    date,
+    bankHoliday: bankHolidays.find((holiday) => holiday.date === date)?.title ?? null,
+    ...calculateCoverage({ date, minCover: branch.minCover, shifts, absences }),
+  }));
+}
+
+function getAbsentPart(absence, date) {
+  if (absence.halfStart && date === absence.startDate) return 'afternoon';
+  return absence.halfEnd && date === absence.endDate ? 'morning' : 'day';
+}
+
+function describeAbsences(actor, dates, member, absences) {
+  return dates.flatMap((date) => {
+    const dayAbsences = absences.filter((absence) => isAbsentOn(absence, date));
+    if (dayAbsences.length === 0) return [];
+    // One item for each date: a second one during leave would disclose sickness.
+    const absence = dayAbsences.find(({ kind }) => kind === 'sickness') ?? dayAbsences[0];
+    const part = dayAbsences.length > 1 ? 'day' : getAbsentPart(absence, date);
+    return [{ date, kind: getVisibleAbsenceKind(actor, member, absence), part }];
+  });
+}
+
+function describeMembers(actor, dates, week) {
+  const groupByMember = (rows) => groupBy(rows, (row) => row.membershipId);
+  const shiftsByMember = groupByMember(week.shifts);
+  const otherShiftsByMember = groupByMember(week.otherBranchShifts);
+  const absencesByMember = groupByMember(week.absences);
+
+  return week.members.map((member) => {
+    const otherBranchShifts = removeDuplicateCopies(otherShiftsByMember.get(member.id) ?? []);
+    const hours = calculatePlannedHours(
+      [...(shiftsByMember.get(member.id) ?? []), ...otherBranchShifts],
+      getWeeklyThresholdMinutes(actor.organisation, week.versionsByMember.get(member.id), dates.at(-1)),
+    );
+    // Colleagues see neither a member's contracted hours nor their shifts at other branches.
+    const canViewHours = week.canEdit || member.id === actor.membershipId;
+    return {
+      id: member.id,
+      name: member.name,
+      isAssignable: member.status === 'active',
+      hours: canViewHours ? hours : null,
+      absences: describeAbsences(actor, dates, member, absencesByMember.get(member.id) ?? []),
+      otherBranchShifts: canViewHours
+        ? otherBranchShifts.map(({ id, date, startTime, endTime, branchName }) => ({
+            id,
+            date,
+            startTime,
+            endTime,
+            branchName,
+          }))
+        : [],
+    };
+  });
+}
+
+export function buildRotaWeekView(actor, week) {
+  const { rotaWeek, branch, weekStart, canEdit, shifts, changes, members, absences } = week;
+  const dates = listDates(weekStart, addDays(weekStart, 6));
+  const draftShiftIds = new Set(changes.map(({ after }) => after?.id));
+
+  return {
+    id: rotaWeek?.id ?? null,
+    branchId: branch.id,
+    weekStart,
+    status: rotaWeek?.status ?? 'draft',
+    publishedAt: rotaWeek?.publishedAt ?? null,
+    canEdit,
+    days: describeDays(actor, dates, week),
+    members: describeMembers(actor, dates, week),
+    shifts: shifts.map((shift) => ({
+      ...describeShift(shift),
+      state: draftShiftIds.has(shift.id) ? 'draft' : 'published',
+      version: shift.version ?? null,
+      canReassign: canEdit && !shift.hasTimeEntry,
+      isAssigneeAway: isAssigneeAway(shift, absences),
+    })),
+    draft: { changeCount: changes.length, notifiedCount: listRecipients(changes, members).length },
+  };
+}

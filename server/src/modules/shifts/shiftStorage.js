@@ -1,0 +1,29 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+// PostgreSQL accepts at most 65,535 bound values in one statement.
+const BATCH_SIZE = 1000;
+
+/** Lets a transaction pass through overlapping states. The constraints are then checked at commit. */
+export function deferOverlapConstraints(tx) {
+  return tx.db.execute(sql`set constraints shifts_no_overlap, published_shifts_no_overlap deferred`);
+}
+
+/** Inserts `rows` into `shifts` or `publishedShifts`, replacing each row that has the same id. */
+export async function upsertShifts(tx, table, rows) {
+  const set = Object.fromEntries(
+    Object.keys(getTableColumns(table)).map((key) => [
+      key,
+      sql`excluded.${sql.identifier(toSnakeCase(key))}`,
+    ]),
+  );
+  // Assigning the key would take a stronger row lock, which blocks inserts that reference the shift.
+  delete set.id;
+
+  for (let index = 0; index < rows.length; index += BATCH_SIZE) {
+    await tx.db
+      .insert(table)
+      .values(rows.slice(index, index + BATCH_SIZE))
+      .onConflictDoUpdate({ target: table.id, set });
+  }
+}
