@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/App';
+import { createDeviceServices } from './src/services/deviceServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+
+const services = createDeviceServices(apiUrl);
+
+registerRootComponent(() => <App services={services} />);

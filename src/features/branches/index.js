@@ -1,0 +1,5 @@
+export { BranchForm } from './components/BranchForm';
+export { BranchPositionFields } from './components/BranchPositionFields';
+export { MinCoverSheet } from './components/MinCoverSheet';
+export { useBranchesQuery } from './hooks/branchQueries';
+export { useBranchPicker } from './hooks/useBranchPicker';

@@ -1,0 +1,2 @@
+export function usePushMessages() {}
+export function useShiftReminders() {}

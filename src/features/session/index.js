@@ -1,0 +1,9 @@
+export {
+  useSignInMutation,
+  useSignOutMutation,
+  useSignUpMutation,
+  useStartSessionMutation,
+} from './hooks/sessionMutations';
+export { useCurrentTime, useToday } from './hooks/useCurrentTime';
+export { ProfileContext, useHasPermission, useProfile, useProfileQuery } from './hooks/useProfile';
+export { setCachedProfile } from './lib/profileCache';

@@ -1,0 +1,49 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { ProfileContext } from '../features/session';
+import { useTheme } from '../theme';
+import { buildLinkingOptions } from './linking';
+import { getStage, resolveRoutes, TABS_ROUTE_NAME } from './resolveRoutes';
+import { SessionEffects } from './SessionEffects';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+function buildNavigationTheme({ scheme, colors }) {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+/** @param {{ profile: object | null }} props `profile` is null when signed out. */
+export function AppNavigator({ profile }) {
+  const theme = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  const routes = useMemo(() => resolveRoutes(profile), [profile]);
+  const linking = useMemo(() => buildLinkingOptions(routes), [routes]);
+
+  return (
+    <ProfileContext value={profile}>
+      <NavigationContainer
+        linking={linking}
+        theme={buildNavigationTheme(theme)}
+        onReady={() => setIsReady(true)}
+      >
+        <BottomSheetModalProvider>
+          <Stack.Navigator initialRouteName={routes.initialRouteName} screenOptions={{ headerShown: false }}>
+            {routes.tabRoutes.length > 0 && (
+              <Stack.Screen name={TABS_ROUTE_NAME}>
+                {() => <TabNavigator routes={routes.tabRoutes} initialRouteName={routes.initialTabName} />}
+              </Stack.Screen>
+            )}
+            {routes.stackRoutes.map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+          {isReady && <SessionEffects stage={getStage(profile)} />}
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+    </ProfileContext>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen, TopBar } from '../../components';
+
+export function LeaveScreen() {
+  return <Screen topBar={<TopBar title="Leave" />} />;
+}

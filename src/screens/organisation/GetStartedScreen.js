@@ -1,0 +1,5 @@
+import { Screen, TopBar } from '../../components';
+
+export function GetStartedScreen() {
+  return <Screen topBar={<TopBar title="Get started" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, TopBar } from '../../components';
+
+export function RotaScreen() {
+  return <Screen topBar={<TopBar title="Rota" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, TopBar } from '../../components';
+
+export function TeamScreen() {
+  return <Screen topBar={<TopBar title="Team" />} />;
+}

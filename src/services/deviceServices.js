@@ -1,0 +1,23 @@
+import { Linking, Share } from 'react-native';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { exportService } from './exportService';
+import { fileService } from './fileService';
+import { locationService } from './locationService';
+import { pushService } from './pushService';
+import { reminderService } from './reminderService';
+import { tokenStorage } from './tokenStorage';
+
+export function createDeviceServices(apiUrl) {
+  return {
+    apiUrl,
+    tokenStorage,
+    location: locationService,
+    push: pushService,
+    reminders: reminderService,
+    files: fileService,
+    exports: exportService,
+    DateTimePicker: DeviceDateTimePicker,
+    openSettings: () => Linking.openSettings(),
+    shareText: (message) => Share.share({ message }),
+  };
+}

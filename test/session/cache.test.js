@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildProfile } from '../factories/profiles';
+import { getFakeSocket } from '../fakes/socket';
+import { advanceTime, pressButton, setOnline } from '../support/interactions';
+import { apiMock, renderApp } from '../support/renderApp';
+
+const PERSIST_DELAY_MS = 2500;
+
+async function readStoredText() {
+  await advanceTime(PERSIST_DELAY_MS);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+beforeEach(async () => {
+  await renderApp({ path: '/more' });
+  await advanceTime(PERSIST_DELAY_MS);
+});
+
+it('opens from the persisted profile after an offline cold start', async () => {
+  screen.unmount();
+  await setOnline(false);
+
+  await renderApp({ path: '/more' });
+
+  expect(await screen.findByText('Corner Pharmacy')).toBeVisible();
+});
+
+it('erases the persisted cache at sign-out', async () => {
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(await readStoredText()).not.toContain('Corner Pharmacy');
+});
+
+it("erases the organisation's data when the member is removed", async () => {
+  apiMock
+    .onGet('/me')
+    .reply(200, { ...buildProfile(), membership: null, organisation: null, branches: [], memberships: [] });
+
+  await act(async () => getFakeSocket().emit('disconnect'));
+
+  await waitFor(() => expect(screen.queryByText('Corner Pharmacy')).toBeNull());
+  expect(await readStoredText()).not.toContain('Corner Pharmacy');
+});
