@@ -3,6 +3,7 @@ CREATE TYPE "public"."leave_type" AS ENUM('annual', 'unpaid', 'other');--> state
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."holiday_region" AS ENUM('england-and-wales', 'scotland', 'northern-ireland', 'ireland', 'none');--> statement-breakpoint
 CREATE TYPE "public"."role_preset" AS ENUM('owner', 'manager', 'staff');--> statement-breakpoint
+CREATE TYPE "public"."payroll_item_kind" AS ENUM('annualLeave', 'unpaidLeave', 'sickness', 'expense');--> statement-breakpoint
 CREATE TYPE "public"."rota_week_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."time_entry_status" AS ENUM('open', 'closed', 'approved');--> statement-breakpoint
 CREATE TABLE "auth_sessions" (
@@ -131,6 +132,48 @@ CREATE TABLE "roles" (
 	"preset" "role_preset"
 );
 --> statement-breakpoint
+CREATE TABLE "locked_entries" (
+	"time_entry_id" uuid PRIMARY KEY NOT NULL,
+	"lock_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"rate_pence" integer,
+	"pay_date" date NOT NULL,
+	"worked_minutes" integer NOT NULL,
+	"daily_overtime_minutes" integer NOT NULL,
+	"weekly_overtime_minutes" integer NOT NULL,
+	"overtime_percent" integer NOT NULL,
+	"is_bank_holiday" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "locked_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lock_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"rate_pence" integer,
+	"kind" "payroll_item_kind" NOT NULL,
+	"record_id" uuid NOT NULL,
+	"quantity" numeric(10, 2) NOT NULL,
+	"currency" text
+);
+--> statement-breakpoint
+CREATE TABLE "period_locks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"currency" text NOT NULL,
+	"locked_at" timestamp (3) with time zone NOT NULL,
+	"locked_by_id" uuid NOT NULL,
+	"unlocked_at" timestamp (3) with time zone,
+	"unlocked_by_id" uuid,
+	CONSTRAINT "period_locks_date_order" CHECK (end_date >= start_date),
+	CONSTRAINT "period_locks_complete_unlock" CHECK ((unlocked_at is null) = (unlocked_by_id is null))
+);
+--> statement-breakpoint
 CREATE TABLE "published_shifts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -243,6 +286,16 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_role_id_roles_id_fk" FOREI
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_time_entry_id_time_entries_id_fk" FOREIGN KEY ("time_entry_id") REFERENCES "public"."time_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_lock_id_period_locks_id_fk" FOREIGN KEY ("lock_id") REFERENCES "public"."period_locks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_items" ADD CONSTRAINT "locked_items_lock_id_period_locks_id_fk" FOREIGN KEY ("lock_id") REFERENCES "public"."period_locks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_items" ADD CONSTRAINT "locked_items_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_items" ADD CONSTRAINT "locked_items_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_locks" ADD CONSTRAINT "period_locks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_locks" ADD CONSTRAINT "period_locks_locked_by_id_memberships_id_fk" FOREIGN KEY ("locked_by_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_locks" ADD CONSTRAINT "period_locks_unlocked_by_id_memberships_id_fk" FOREIGN KEY ("unlocked_by_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "published_shifts" ADD CONSTRAINT "published_shifts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "published_shifts" ADD CONSTRAINT "published_shifts_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "published_shifts" ADD CONSTRAINT "published_shifts_rota_week_id_rota_weeks_id_fk" FOREIGN KEY ("rota_week_id") REFERENCES "public"."rota_weeks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +319,12 @@ CREATE INDEX "memberships_by_organisation" ON "memberships" USING btree ("org_id
 CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("membership_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_unique_name" ON "branches" USING btree ("org_id",lower(name));--> statement-breakpoint
 CREATE UNIQUE INDEX "roles_unique_name" ON "roles" USING btree ("org_id",lower(name));--> statement-breakpoint
+CREATE INDEX "locked_entries_by_lock" ON "locked_entries" USING btree ("lock_id");--> statement-breakpoint
+CREATE INDEX "locked_entries_by_member" ON "locked_entries" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "locked_items_by_lock" ON "locked_items" USING btree ("lock_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "locked_items_paid_once" ON "locked_items" USING btree ("record_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "period_locks_one_in_force" ON "period_locks" USING btree ("org_id","start_date") WHERE unlocked_at is null;--> statement-breakpoint
+CREATE INDEX "period_locks_by_organisation" ON "period_locks" USING btree ("org_id","end_date");--> statement-breakpoint
 CREATE INDEX "published_shifts_by_week" ON "published_shifts" USING btree ("rota_week_id");--> statement-breakpoint
 CREATE INDEX "published_shifts_by_branch" ON "published_shifts" USING btree ("branch_id","date");--> statement-breakpoint
 CREATE INDEX "published_shifts_by_member" ON "published_shifts" USING btree ("membership_id","date");--> statement-breakpoint
