@@ -1,5 +1,5 @@
 // Membership queries that other modules share.
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { memberships } from '../../db/schema/memberships.js';
 import { roles } from '../../db/schema/organisations.js';
 import { defineStatement } from '../../db/statements.js';
@@ -40,6 +40,23 @@ export function listMembersByIds(context, orgId, membershipIds) {
 /** Returns the membership row in any status. Throws 404 when it is not in the actor's organisation. */
 export async function getMember(context, actor, membershipId) {
   const [member] = await listMembersByIds(context, actor.orgId, [membershipId]);
+  if (!member) throw createNotFoundError('person');
+  return member;
+}
+
+/** Starts a query for membership rows, each with its `role` row. */
+export function selectMembersWithRoles(db) {
+  return db
+    .select({ ...getTableColumns(memberships), role: roles })
+    .from(memberships)
+    .innerJoin(roles, and(eq(roles.id, memberships.roleId), eq(roles.orgId, memberships.orgId)));
+}
+
+/** `getMember`, with the member's `role` row. */
+export async function getMemberWithRole(context, orgId, membershipId) {
+  const [member] = await selectMembersWithRoles(context.db).where(
+    and(eq(memberships.id, membershipId), eq(memberships.orgId, orgId)),
+  );
   if (!member) throw createNotFoundError('person');
   return member;
 }

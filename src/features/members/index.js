@@ -1,0 +1,1 @@
+export { useApproveJoinRequestMutation, useMembersQuery } from './hooks/memberQueries';
