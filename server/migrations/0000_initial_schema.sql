@@ -25,6 +25,17 @@ CREATE TABLE "refresh_tokens" (
 	"predecessor_hash" text
 );
 --> statement-breakpoint
+CREATE TABLE "leave_adjustments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"days" numeric(10, 2) NOT NULL,
+	"reason" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "leave_charges" (
 	"leave_request_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -45,9 +56,16 @@ CREATE TABLE "leave_requests" (
 	"status" "leave_status" NOT NULL,
 	"proposed_start" date,
 	"proposed_end" date,
+	"proposed_half_start" boolean DEFAULT false NOT NULL,
+	"proposed_half_end" boolean DEFAULT false NOT NULL,
+	"proposed_days" numeric(10, 2),
 	"note" text DEFAULT '' NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"decider_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "leave_requests_date_order" CHECK (end_date >= start_date)
+	CONSTRAINT "leave_requests_date_order" CHECK (end_date >= start_date and proposed_end >= proposed_start),
+	CONSTRAINT "leave_requests_single_date_flags" CHECK (not (half_start and half_end and start_date = end_date)),
+	CONSTRAINT "leave_requests_complete_proposal" CHECK (status <> 'proposed' or num_nulls(proposed_start, proposed_end, proposed_days) = 0)
 );
 --> statement-breakpoint
 CREATE TABLE "contracts" (
@@ -231,8 +249,11 @@ CREATE TABLE "sickness_episodes" (
 	"start_date" date NOT NULL,
 	"end_date" date,
 	"notes" text DEFAULT '' NOT NULL,
+	"fit_note_file_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "sickness_episodes_date_order" CHECK (end_date >= start_date)
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "sickness_episodes_date_order" CHECK (end_date >= start_date),
+	CONSTRAINT "sickness_episodes_closed_end_date" CHECK (closed_at is null or end_date is not null)
 );
 --> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
@@ -276,9 +297,13 @@ CREATE TABLE "users" (
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_charges" ADD CONSTRAINT "leave_charges_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_decider_id_memberships_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contracts" ADD CONSTRAINT "contracts_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -314,7 +339,9 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_branch_id_branches_id_fk
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_shift_id_published_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_sessions_by_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint
+CREATE INDEX "leave_adjustments_by_member" ON "leave_adjustments" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "leave_requests_by_member" ON "leave_requests" USING btree ("membership_id","end_date");--> statement-breakpoint
+CREATE INDEX "leave_requests_pending" ON "leave_requests" USING btree ("org_id","start_date") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "memberships_by_organisation" ON "memberships" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("membership_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_unique_name" ON "branches" USING btree ("org_id",lower(name));--> statement-breakpoint
@@ -332,6 +359,8 @@ CREATE INDEX "shifts_by_week" ON "shifts" USING btree ("rota_week_id");--> state
 CREATE INDEX "shifts_by_branch" ON "shifts" USING btree ("branch_id","date");--> statement-breakpoint
 CREATE INDEX "shifts_by_member" ON "shifts" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "sickness_episodes_by_member" ON "sickness_episodes" USING btree ("membership_id","start_date");--> statement-breakpoint
+CREATE INDEX "sickness_episodes_by_organisation" ON "sickness_episodes" USING btree ("org_id","created_at");--> statement-breakpoint
+CREATE INDEX "sickness_episodes_open" ON "sickness_episodes" USING btree ("org_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("membership_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_by_branch" ON "time_entries" USING btree ("branch_id","date");--> statement-breakpoint
