@@ -1,3 +1,4 @@
+CREATE TYPE "public"."amendment_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."leave_status" AS ENUM('pending', 'approved', 'declined', 'proposed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."leave_type" AS ENUM('annual', 'unpaid', 'other');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'removed');--> statement-breakpoint
@@ -5,7 +6,30 @@ CREATE TYPE "public"."holiday_region" AS ENUM('england-and-wales', 'scotland', '
 CREATE TYPE "public"."role_preset" AS ENUM('owner', 'manager', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."payroll_item_kind" AS ENUM('annualLeave', 'unpaidLeave', 'sickness', 'expense');--> statement-breakpoint
 CREATE TYPE "public"."rota_week_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TYPE "public"."clock_event_type" AS ENUM('clockIn', 'breakStart', 'breakEnd', 'clockOut');--> statement-breakpoint
+CREATE TYPE "public"."time_entry_change_kind" AS ENUM('added', 'corrected', 'amended', 'finished', 'approved', 'voided');--> statement-breakpoint
+CREATE TYPE "public"."time_entry_flag" AS ENUM('outsideRadius', 'locationDenied', 'locationUnavailable', 'deviceClock', 'overlap', 'forgottenClockOut', 'memberRemoved', 'afterLock');--> statement-breakpoint
 CREATE TYPE "public"."time_entry_status" AS ENUM('open', 'closed', 'approved');--> statement-breakpoint
+CREATE TABLE "amendments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"time_entry_id" uuid,
+	"date" date NOT NULL,
+	"proposed_in" timestamp (3) with time zone NOT NULL,
+	"proposed_out" timestamp (3) with time zone NOT NULL,
+	"proposed_breaks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"previous_times" jsonb,
+	"reason" text NOT NULL,
+	"status" "amendment_status" DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decider_id" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"rejection_reason" text DEFAULT '' NOT NULL,
+	CONSTRAINT "amendments_time_order" CHECK (proposed_out > proposed_in)
+);
+--> statement-breakpoint
 CREATE TABLE "auth_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -262,6 +286,17 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "clock_events" (
+	"membership_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"type" "clock_event_type" NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"refusal" jsonb,
+	CONSTRAINT "clock_events_membership_id_event_id_pk" PRIMARY KEY("membership_id","event_id")
+);
+--> statement-breakpoint
 CREATE TABLE "time_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -276,13 +311,31 @@ CREATE TABLE "time_entries" (
 	"late_minutes" integer DEFAULT 0 NOT NULL,
 	"in_lat" double precision,
 	"in_lng" double precision,
+	"distance_m" integer,
 	"offline" boolean DEFAULT false NOT NULL,
-	"flagged" boolean DEFAULT false NOT NULL,
+	"is_manual" boolean DEFAULT false NOT NULL,
+	"flags" time_entry_flag[] DEFAULT '{}' NOT NULL,
+	"flagged" boolean GENERATED ALWAYS AS (cardinality(flags) > 0) STORED NOT NULL,
+	"arrived_after_lock" boolean GENERATED ALWAYS AS ('afterLock' = any(flags)) STORED NOT NULL,
 	"flag_reason" text,
+	"original_times" jsonb,
 	"status" time_entry_status NOT NULL,
 	"approved_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "time_entries_time_order" CHECK (clock_out >= clock_in),
 	CONSTRAINT "time_entries_open_status" CHECK ((status = 'open') = (clock_out is null))
+);
+--> statement-breakpoint
+CREATE TABLE "time_entry_changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "time_entry_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"time_entry_id" uuid NOT NULL,
+	"kind" time_entry_change_kind NOT NULL,
+	"author_id" uuid NOT NULL,
+	"previous_times" jsonb,
+	"new_times" jsonb,
+	"reason" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -294,6 +347,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "amendments" ADD CONSTRAINT "amendments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "amendments" ADD CONSTRAINT "amendments_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "amendments" ADD CONSTRAINT "amendments_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "amendments" ADD CONSTRAINT "amendments_time_entry_id_time_entries_id_fk" FOREIGN KEY ("time_entry_id") REFERENCES "public"."time_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "amendments" ADD CONSTRAINT "amendments_decider_id_memberships_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -333,10 +391,16 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_rota_week_id_rota_weeks_id_fk" FOREI
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sickness_episodes" ADD CONSTRAINT "sickness_episodes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sickness_episodes" ADD CONSTRAINT "sickness_episodes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_shift_id_published_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entry_changes" ADD CONSTRAINT "time_entry_changes_time_entry_id_time_entries_id_fk" FOREIGN KEY ("time_entry_id") REFERENCES "public"."time_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entry_changes" ADD CONSTRAINT "time_entry_changes_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "amendments_one_pending" ON "amendments" USING btree ("time_entry_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "amendments_pending_by_branch" ON "amendments" USING btree ("branch_id","date") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "amendments_by_member" ON "amendments" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "auth_sessions_by_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint
 CREATE INDEX "leave_adjustments_by_member" ON "leave_adjustments" USING btree ("membership_id","date");--> statement-breakpoint
@@ -363,5 +427,8 @@ CREATE INDEX "sickness_episodes_by_organisation" ON "sickness_episodes" USING bt
 CREATE INDEX "sickness_episodes_open" ON "sickness_episodes" USING btree ("org_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("membership_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "time_entries_by_clock_out" ON "time_entries" USING btree ("membership_id","clock_out");--> statement-breakpoint
+CREATE INDEX "time_entries_unreviewed" ON "time_entries" USING btree ("branch_id","clock_in") WHERE flagged and status <> 'approved';--> statement-breakpoint
 CREATE INDEX "time_entries_by_branch" ON "time_entries" USING btree ("branch_id","date");--> statement-breakpoint
-CREATE INDEX "time_entries_by_shift" ON "time_entries" USING btree ("shift_id");
+CREATE INDEX "time_entries_by_shift" ON "time_entries" USING btree ("shift_id");--> statement-breakpoint
+CREATE INDEX "time_entry_changes_by_entry" ON "time_entry_changes" USING btree ("time_entry_id");
