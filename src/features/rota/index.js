@@ -1,0 +1,1 @@
+export { useOfflineRota, useRotaWeekQuery } from './hooks/rotaWeekQueries';
