@@ -23,6 +23,7 @@ export function CardList({
   empty,
   placeholder,
   isGrouped = true,
+  ...listProps
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -68,6 +69,7 @@ export function CardList({
           {isReady && footer}
         </View>
       }
+      {...listProps}
     />
   );
 }

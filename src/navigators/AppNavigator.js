@@ -16,19 +16,29 @@ function buildNavigationTheme({ scheme, colors }) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
-/** @param {{ profile: object | null }} props `profile` is null when signed out. */
-export function AppNavigator({ profile }) {
+/**
+ * @param {object} props
+ * @param {object | null} props.profile Null when signed out.
+ * @param {boolean} props.opensLaunchLink Whether to start at the link that launched the app.
+ */
+export function AppNavigator({ profile, opensLaunchLink, onReady }) {
   const theme = useTheme();
   const [isReady, setIsReady] = useState(false);
   const routes = useMemo(() => resolveRoutes(profile), [profile]);
   const linking = useMemo(() => buildLinkingOptions(routes), [routes]);
+
+  function handleReady() {
+    setIsReady(true);
+    onReady();
+  }
 
   return (
     <ProfileContext value={profile}>
       <NavigationContainer
         linking={linking}
         theme={buildNavigationTheme(theme)}
-        onReady={() => setIsReady(true)}
+        initialState={opensLaunchLink ? undefined : { routes: [{ name: routes.initialRouteName }] }}
+        onReady={handleReady}
       >
         <BottomSheetModalProvider>
           <Stack.Navigator initialRouteName={routes.initialRouteName} screenOptions={{ headerShown: false }}>

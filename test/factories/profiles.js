@@ -30,6 +30,7 @@ export function buildBranch(overrides) {
 export function buildProfile({ permissions = [], membership, ...overrides } = {}) {
   return {
     user: { id: 'user-1', name: 'Priya Nair', email: 'priya@example.com' },
+    wasRemoved: false,
     membership: {
       id: 'member-1',
       name: 'Priya Nair',

@@ -17,7 +17,7 @@ function createEmailTakenError() {
   return createConflictError('email_taken', message, { email: message });
 }
 
-async function createSignInResult(context, userId) {
+export async function createSignInResult(context, userId) {
   const { authSession, tokens } = await createAuthSession(context, userId);
   return { ...tokens, profile: await getProfile(context, authSession) };
 }

@@ -30,6 +30,7 @@ const activeOrganisationSchema = z.object({
 export const profileSchema = z
   .object({
     user: z.object({ id: idSchema, name: z.string(), email: z.string() }),
+    wasRemoved: z.boolean().meta({ description: "Whether the auth session's membership has ended." }),
     membership: activeMembershipSchema.nullable(),
     organisation: activeOrganisationSchema.nullable(),
     branches: z

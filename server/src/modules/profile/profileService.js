@@ -58,6 +58,7 @@ export async function getProfile(context, { userId, membershipId }) {
 
   return {
     user,
+    wasRemoved: membershipId !== null && !activeRow,
     ...(activeRow
       ? await describeActiveMembership(context, activeRow)
       : { membership: null, organisation: null, branches: [] }),
