@@ -6,6 +6,7 @@ CREATE TYPE "public"."holiday_region" AS ENUM('england-and-wales', 'scotland', '
 CREATE TYPE "public"."role_preset" AS ENUM('owner', 'manager', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."payroll_item_kind" AS ENUM('annualLeave', 'unpaidLeave', 'sickness', 'expense');--> statement-breakpoint
 CREATE TYPE "public"."rota_week_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TYPE "public"."swap_status" AS ENUM('offered', 'awaiting_manager', 'done', 'declined', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."clock_event_type" AS ENUM('clockIn', 'breakStart', 'breakEnd', 'clockOut');--> statement-breakpoint
 CREATE TYPE "public"."time_entry_change_kind" AS ENUM('added', 'corrected', 'amended', 'finished', 'approved', 'voided');--> statement-breakpoint
 CREATE TYPE "public"."time_entry_flag" AS ENUM('outsideRadius', 'locationDenied', 'locationUnavailable', 'deviceClock', 'overlap', 'forgottenClockOut', 'memberRemoved', 'afterLock');--> statement-breakpoint
@@ -47,6 +48,37 @@ CREATE TABLE "refresh_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"auth_session_id" uuid NOT NULL,
 	"predecessor_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "unavailable_periods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"weekdays" integer[],
+	"start_date" date,
+	"end_date" date,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "unavailable_periods_recurring_or_dated" CHECK ((weekdays is null) <> (start_date is null)),
+	CONSTRAINT "unavailable_periods_date_range" CHECK ((start_date is null) = (end_date is null) and end_date >= start_date)
+);
+--> statement-breakpoint
+CREATE TABLE "cover_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL,
+	"label" text DEFAULT '' NOT NULL,
+	"min_count" integer NOT NULL,
+	CONSTRAINT "cover_rules_positive_minimum" CHECK (min_count > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shift_offers" (
+	"shift_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	CONSTRAINT "shift_offers_shift_id_membership_id_pk" PRIMARY KEY("shift_id","membership_id")
 );
 --> statement-breakpoint
 CREATE TABLE "leave_adjustments" (
@@ -286,6 +318,22 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "swap_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"from_membership_id" uuid NOT NULL,
+	"to_membership_id" uuid,
+	"from_shift_id" uuid,
+	"to_shift_id" uuid,
+	"from_shift" jsonb,
+	"to_shift" jsonb,
+	"approval_branch_ids" uuid[] NOT NULL,
+	"status" "swap_status" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "swap_requests_distinct_members" CHECK (from_membership_id <> to_membership_id),
+	CONSTRAINT "swap_requests_required_shift" CHECK (case when to_membership_id is null then to_shift else from_shift end is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "clock_events" (
 	"membership_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -355,6 +403,11 @@ ALTER TABLE "amendments" ADD CONSTRAINT "amendments_decider_id_memberships_id_fk
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unavailable_periods" ADD CONSTRAINT "unavailable_periods_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cover_rules" ADD CONSTRAINT "cover_rules_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cover_rules" ADD CONSTRAINT "cover_rules_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_offers" ADD CONSTRAINT "shift_offers_shift_id_published_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_offers" ADD CONSTRAINT "shift_offers_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -391,6 +444,11 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_rota_week_id_rota_weeks_id_fk" FOREI
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sickness_episodes" ADD CONSTRAINT "sickness_episodes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sickness_episodes" ADD CONSTRAINT "sickness_episodes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_from_membership_id_memberships_id_fk" FOREIGN KEY ("from_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_to_membership_id_memberships_id_fk" FOREIGN KEY ("to_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_from_shift_id_published_shifts_id_fk" FOREIGN KEY ("from_shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_to_shift_id_published_shifts_id_fk" FOREIGN KEY ("to_shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -403,6 +461,9 @@ CREATE INDEX "amendments_pending_by_branch" ON "amendments" USING btree ("branch
 CREATE INDEX "amendments_by_member" ON "amendments" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "auth_sessions_by_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint
+CREATE INDEX "unavailable_periods_by_member" ON "unavailable_periods" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "cover_rules_by_branch" ON "cover_rules" USING btree ("branch_id");--> statement-breakpoint
+CREATE INDEX "shift_offers_by_member" ON "shift_offers" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "leave_adjustments_by_member" ON "leave_adjustments" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "leave_requests_by_member" ON "leave_requests" USING btree ("membership_id","end_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_pending" ON "leave_requests" USING btree ("org_id","start_date") WHERE status = 'pending';--> statement-breakpoint
@@ -425,6 +486,11 @@ CREATE INDEX "shifts_by_member" ON "shifts" USING btree ("membership_id","date")
 CREATE INDEX "sickness_episodes_by_member" ON "sickness_episodes" USING btree ("membership_id","start_date");--> statement-breakpoint
 CREATE INDEX "sickness_episodes_by_organisation" ON "sickness_episodes" USING btree ("org_id","created_at");--> statement-breakpoint
 CREATE INDEX "sickness_episodes_open" ON "sickness_episodes" USING btree ("org_id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "swap_requests_by_requester" ON "swap_requests" USING btree ("from_membership_id","created_at");--> statement-breakpoint
+CREATE INDEX "swap_requests_by_colleague" ON "swap_requests" USING btree ("to_membership_id","created_at");--> statement-breakpoint
+CREATE INDEX "swap_requests_by_from_shift" ON "swap_requests" USING btree ("from_shift_id");--> statement-breakpoint
+CREATE INDEX "swap_requests_by_to_shift" ON "swap_requests" USING btree ("to_shift_id");--> statement-breakpoint
+CREATE INDEX "swap_requests_by_status" ON "swap_requests" USING btree ("org_id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("membership_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_by_clock_out" ON "time_entries" USING btree ("membership_id","clock_out");--> statement-breakpoint

@@ -1,9 +1,30 @@
 import { addDays, getWeekStart } from '../../lib/dates.js';
-import { formatDate, formatHours, formatTimeRange, getFirstName } from '../../lib/formatting.js';
+import { formatDate, formatTimeRange, getFirstName } from '../../lib/formatting.js';
 import { isShiftDuringAbsence } from '../absences/absenceRules.js';
 import { getWeeklyThresholdMinutes } from '../contracts/contractTerms.js';
 import { doRangesOverlap } from '../shifts/shiftTimes.js';
 import { calculatePlannedHours, removeDuplicateCopies } from './plannedHours.js';
+import { checkAvailability } from './warnings/availability.js';
+import { checkDailyHours } from './warnings/dailyHours.js';
+import { checkDailyRest } from './warnings/dailyRest.js';
+import { checkOvertime } from './warnings/overtime.js';
+import { checkRestBreak } from './warnings/restBreak.js';
+import { checkRoleLabel } from './warnings/roleLabel.js';
+import { checkWeeklyHours } from './warnings/weeklyHours.js';
+import { checkWeeklyRest } from './warnings/weeklyRest.js';
+import { getWorkingTimeLimits } from './workingTimeLimits.js';
+
+// Each returns `{ code, message }` or null. Warnings are listed in this order.
+const WARNING_CHECKS = [
+  checkRoleLabel,
+  checkAvailability,
+  checkDailyRest,
+  checkWeeklyRest,
+  checkDailyHours,
+  checkWeeklyHours,
+  checkRestBreak,
+  checkOvertime,
+];
 
 function describeOverlap(firstName, shift, otherShift) {
   const branchText = otherShift.branchId === shift.branchId ? '' : ` at ${otherShift.branchName}`;
@@ -28,41 +49,37 @@ function findBlocker({ member, absences }, shift, otherShifts) {
 function calculateWeekHours({ organisation, contractVersions }, shift, otherShifts) {
   const weekStart = getWeekStart(shift.date);
   const weekEnd = addDays(weekStart, 6);
-  const weekShifts = removeDuplicateCopies(otherShifts).filter(
-    ({ date }) => date >= weekStart && date <= weekEnd,
-  );
+  const weekShifts = otherShifts.filter(({ date }) => date >= weekStart && date <= weekEnd);
   return calculatePlannedHours(
     [...weekShifts, shift],
     getWeeklyThresholdMinutes(organisation, contractVersions, weekEnd),
   );
 }
 
-function listOvertimeWarnings({ organisation, member }, { plannedMinutes, overtimeMinutes }) {
-  if (overtimeMinutes === 0) return [];
-  const thresholdName = organisation.weeklyThresholdHours === null ? 'contract' : 'the weekly limit';
-  const message = `Takes ${getFirstName(member.name)} to ${formatHours(plannedMinutes)} this week, ${formatHours(overtimeMinutes)} over ${thresholdName}.`;
-  return [{ code: 'overtime', message }];
-}
-
 /**
  * Decides whether the member of `schedule` can work `shift` (`blocker` is null), and with which warnings.
  *
  * @param {import('./scheduleLookup.js').Schedule} schedule
- * @param {object} shift Has `branchId`, `date`, local times, instants and `breakMin`, and `id` when it exists.
+ * @param {object} shift Has `branchId`, `date`, local times, instants, `breakMin` and `label`, and `id` when it exists.
  * @param {object} [options]
  * @param {string} [options.draftRotaWeekId] The rota week whose working copy is being edited. Its published
  *   copy is ignored; every other rota week counts with both copies.
  * @param {string} [options.releasedShiftId] A shift that the member gives up in exchange.
+ * @param {string} [options.name] What the warnings call the member, such as `you`. Default: their first name.
  */
-export function assessAssignment(schedule, shift, { draftRotaWeekId, releasedShiftId } = {}) {
-  const otherShifts = schedule.shifts.filter(
+export function assessAssignment(schedule, shift, options = {}) {
+  const { draftRotaWeekId, releasedShiftId, name = getFirstName(schedule.member.name) } = options;
+  const otherShiftCopies = schedule.shifts.filter(
     ({ id, rotaWeekId, isPublishedCopy }) =>
       id !== shift.id && id !== releasedShiftId && !(isPublishedCopy && rotaWeekId === draftRotaWeekId),
   );
+  const otherShifts = removeDuplicateCopies(otherShiftCopies);
   const hours = calculateWeekHours(schedule, shift, otherShifts);
+  const limits = getWorkingTimeLimits(schedule.member.dateOfBirth, shift.date);
+  const assignment = { schedule, shift, otherShifts, hours, limits, name };
   return {
-    blocker: findBlocker(schedule, shift, otherShifts),
-    warnings: listOvertimeWarnings(schedule, hours),
+    blocker: findBlocker(schedule, shift, otherShiftCopies),
+    warnings: WARNING_CHECKS.map((checkAssignment) => checkAssignment(assignment)).filter(Boolean),
     ...hours,
   };
 }

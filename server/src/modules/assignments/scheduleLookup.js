@@ -5,6 +5,7 @@ import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays, getWeekStart } from '../../lib/dates.js';
 import { listAbsences } from '../absences/absenceLookup.js';
+import { listUnavailablePeriods } from '../availability/availabilityLookup.js';
 import { loadContractVersions } from '../contracts/contractLookup.js';
 import { listMembersByIds } from '../members/memberLookup.js';
 
@@ -14,6 +15,7 @@ import { listMembersByIds } from '../members/memberLookup.js';
  * @property {object} member The membership row.
  * @property {object[]} contractVersions
  * @property {object[]} absences
+ * @property {object[]} unavailablePeriods
  * @property {object[]} shifts From all branches and both copies; `isPublishedCopy` tells the copies apart.
  */
 
@@ -63,6 +65,10 @@ export async function loadSchedules(context, organisation, { membershipIds, from
   };
   const versionsByMember = await loadContractVersions(context, range.membershipIds);
   const absencesByMember = groupBy(await listAbsences(context, range), (absence) => absence.membershipId);
+  const periodsByMember = groupBy(
+    await listUnavailablePeriods(context, range),
+    (period) => period.membershipId,
+  );
   const shiftsByMember = groupBy(await selectScheduleShifts(context, range), (shift) => shift.membershipId);
 
   const buildSchedule = (member) => ({
@@ -70,6 +76,7 @@ export async function loadSchedules(context, organisation, { membershipIds, from
     member,
     contractVersions: versionsByMember.get(member.id),
     absences: absencesByMember.get(member.id) ?? [],
+    unavailablePeriods: periodsByMember.get(member.id) ?? [],
     shifts: shiftsByMember.get(member.id) ?? [],
   });
   return new Map(members.map((member) => [member.id, buildSchedule(member)]));

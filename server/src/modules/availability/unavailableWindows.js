@@ -1,0 +1,35 @@
+import { addDays, getWeekday, listDates } from '../../lib/dates.js';
+import { getWindowEndDate } from '../assignments/dailyWindows.js';
+import { doRangesOverlap, getShiftEndDate } from '../shifts/shiftTimes.js';
+
+const appliesOn = ({ weekdays, startDate, endDate }, date) =>
+  weekdays ? weekdays.includes(getWeekday(date)) : startDate <= date && date <= endDate;
+
+const toLocalRange = (window) => ({
+  start: `${window.date}T${window.startTime}`,
+  end: `${getWindowEndDate(window)}T${window.endTime}`,
+});
+
+export const isAllDay = ({ startTime, endTime }) => startTime === '00:00' && endTime === '00:00';
+
+/** Expands `periods` to one window for each date from `fromDate` to `toDate` on which they apply. */
+export function listUnavailableWindows(periods, fromDate, toDate) {
+  return listDates(fromDate, toDate).flatMap((date) =>
+    periods
+      .filter((period) => appliesOn(period, date))
+      .map((period) => ({
+        membershipId: period.membershipId,
+        date,
+        startTime: period.startTime,
+        endTime: period.endTime,
+        isAllDay: isAllDay(period),
+      })),
+  );
+}
+
+/** Returns the first window of `periods` that overlaps `shift`, including one from the previous night. */
+export function findOverlappingWindow(periods, shift) {
+  return listUnavailableWindows(periods, addDays(shift.date, -1), getShiftEndDate(shift)).find((window) =>
+    doRangesOverlap(toLocalRange(window), toLocalRange(shift)),
+  );
+}

@@ -1,0 +1,112 @@
+import { groupBy } from '../../lib/collections.js';
+import { listDates } from '../../lib/dates.js';
+import { formatTimeRange } from '../../lib/formatting.js';
+import { addMinutes, countMinutesBetween, toInstant, toLocalDateTime } from '../../lib/timeZones.js';
+import { calculateCoverage, isCoveringShift } from '../rota/coverage.js';
+import { doRangesOverlap, getShiftEndDate } from '../shifts/shiftTimes.js';
+import { formatShortfall, listShortfalls, providesRole } from './shortfalls.js';
+
+/**
+ * @typedef {object} Gap A need that one more person at work would meet or reduce.
+ * @property {string} id Stable between requests.
+ * @property {'shift' | 'shortfall' | 'headCount'} kind
+ * @property {string} date
+ * @property {Date} end
+ * @property {string} title
+ * @property {object} shift The unfilled shift, or the local values of a new shift that would fill the gap.
+ * @property {object} [coverage] The day's counts, for the kind `headCount`.
+ */
+
+const DEFAULT_TIMES = { startTime: '09:00', endTime: '17:00', breakMin: 30 };
+const MAX_SUGGESTED_MINUTES = 12 * 60;
+const MAX_SUGGESTED_MINUTES_WITHOUT_BREAK = 6 * 60;
+
+/** An unfilled shift is named after the part of a shortfall that filling it would reduce. */
+function formatShiftGap(shift, shortfalls) {
+  const shortfall = shortfalls.find(
+    (candidate) => doRangesOverlap(candidate, shift) && providesRole(shift, candidate.label),
+  );
+  if (!shortfall) return `${shift.membershipId ? 'Cover needed' : 'Open shift'} ${formatTimeRange(shift)}`;
+  const { startTime } = shift.start > shortfall.start ? shift : shortfall;
+  const { endTime } = shift.end < shortfall.end ? shift : shortfall;
+  return formatShortfall({ ...shortfall, startTime, endTime });
+}
+
+function listShiftGaps(cover) {
+  const unfilledShifts = cover.shifts.filter(
+    (shift) =>
+      shift.date >= cover.fromDate && shift.date <= cover.toDate && !isCoveringShift(shift, cover.absences),
+  );
+  const shortfalls = unfilledShifts.length > 0 ? listShortfalls(cover) : [];
+  return unfilledShifts.map((shift) => ({
+    id: shift.id,
+    kind: 'shift',
+    date: shift.date,
+    end: shift.end,
+    title: formatShiftGap(shift, shortfalls),
+    shift,
+  }));
+}
+
+function suggestShortfallShift({ start, end, startTime, label }, timezone) {
+  const minutes = Math.min(countMinutesBetween(start, end), MAX_SUGGESTED_MINUTES);
+  const endTime = toLocalDateTime(addMinutes(start, minutes), timezone).time;
+  return {
+    startTime,
+    endTime,
+    label,
+    breakMin: minutes > MAX_SUGGESTED_MINUTES_WITHOUT_BREAK ? DEFAULT_TIMES.breakMin : 0,
+  };
+}
+
+/** Lists the shortfalls that would remain with every unfilled shift filled. */
+function listShortfallGaps(cover) {
+  return listShortfalls(cover, { includesUnfilledShifts: true }).map((shortfall) => ({
+    id: `${shortfall.ruleId}_${shortfall.start.getTime()}`,
+    kind: 'shortfall',
+    date: shortfall.date,
+    end: shortfall.end,
+    title: formatShortfall(shortfall),
+    shift: suggestShortfallShift(shortfall, cover.timezone),
+  }));
+}
+
+function findMostFrequentTimes(shifts) {
+  const [largestGroup] = [...groupBy(shifts, formatTimeRange).values()].sort(
+    (first, second) => second.length - first.length,
+  );
+  const { startTime, endTime, breakMin } = largestGroup?.[0] ?? DEFAULT_TIMES;
+  return { startTime, endTime, breakMin };
+}
+
+/** Lists the days that would remain under `minCover` with every unfilled shift filled. */
+function listHeadCountGaps({ branch, shifts, absences, fromDate, toDate, timezone }) {
+  const shiftsByDate = groupBy(shifts, (shift) => shift.date);
+  return listDates(fromDate, toDate).flatMap((date) => {
+    const dayShifts = shiftsByDate.get(date) ?? [];
+    const coverage = calculateCoverage({ date, minCover: branch.minCover, shifts: dayShifts, absences });
+    if (dayShifts.length >= coverage.requiredCount) return [];
+    const shift = { ...findMostFrequentTimes(dayShifts), label: '' };
+    return {
+      id: `${branch.id}_${date}`,
+      kind: 'headCount',
+      date,
+      end: toInstant(getShiftEndDate({ ...shift, date }), shift.endTime, timezone),
+      title: `${coverage.requiredCount - coverage.assignedCount} short`,
+      shift,
+      coverage,
+    };
+  });
+}
+
+/**
+ * Lists the gaps that have not ended by `currentTime`. A need that an unfilled shift explains is listed only as that shift.
+ *
+ * @param {import('./coverLookup.js').BranchCover} cover
+ * @returns {Gap[]}
+ */
+export function listGaps(cover, currentTime) {
+  return [...listShiftGaps(cover), ...listShortfallGaps(cover), ...listHeadCountGaps(cover)].filter(
+    (gap) => gap.end > currentTime,
+  );
+}
