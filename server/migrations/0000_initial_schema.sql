@@ -1,7 +1,12 @@
 CREATE TYPE "public"."amendment_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."expense_category" AS ENUM('travel', 'meals', 'supplies', 'uniform', 'training', 'other');--> statement-breakpoint
+CREATE TYPE "public"."expense_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."file_kind" AS ENUM('receipt', 'fitNote', 'document');--> statement-breakpoint
 CREATE TYPE "public"."leave_status" AS ENUM('pending', 'approved', 'declined', 'proposed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."leave_type" AS ENUM('annual', 'unpaid', 'other');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('rota', 'leave', 'swap', 'time', 'task', 'announcement', 'expense', 'team');--> statement-breakpoint
 CREATE TYPE "public"."holiday_region" AS ENUM('england-and-wales', 'scotland', 'northern-ireland', 'ireland', 'none');--> statement-breakpoint
 CREATE TYPE "public"."role_preset" AS ENUM('owner', 'manager', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."payroll_item_kind" AS ENUM('annualLeave', 'unpaidLeave', 'sickness', 'expense');--> statement-breakpoint
@@ -63,6 +68,12 @@ CREATE TABLE "unavailable_periods" (
 	CONSTRAINT "unavailable_periods_date_range" CHECK ((start_date is null) = (end_date is null) and end_date >= start_date)
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "cover_rules" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -79,6 +90,50 @@ CREATE TABLE "shift_offers" (
 	"shift_id" uuid NOT NULL,
 	"membership_id" uuid NOT NULL,
 	CONSTRAINT "shift_offers_shift_id_membership_id_pk" PRIMARY KEY("shift_id","membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"file_id" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "documents_unique_file" UNIQUE("file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" numeric(10, 2) NOT NULL,
+	"currency" text NOT NULL,
+	"category" "expense_category" NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"receipt_file_id" uuid NOT NULL,
+	"status" "expense_status" DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"pay_date" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decider_id" uuid,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "expenses_unique_receipt" UNIQUE("receipt_file_id"),
+	CONSTRAINT "expenses_positive_amount" CHECK (amount > 0),
+	CONSTRAINT "expenses_pay_date_when_approved" CHECK ((status = 'approved') = (pay_date is not null)),
+	CONSTRAINT "expenses_reason_when_rejected" CHECK ((status = 'rejected') = (reason is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"kind" "file_kind",
+	"membership_id" uuid,
+	"name" text NOT NULL,
+	"content_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "files_complete_attachment" CHECK ((kind is null) = (membership_id is null))
 );
 --> statement-breakpoint
 CREATE TABLE "leave_adjustments" (
@@ -157,10 +212,25 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_unique_user" UNIQUE("user_id","org_id")
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_session_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	CONSTRAINT "devices_unique_push_token" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"muted_kinds" "notification_kind"[] NOT NULL,
+	"reminder_minutes" integer
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"membership_id" uuid NOT NULL,
-	"kind" text NOT NULL,
+	"kind" "notification_kind" NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"path" text NOT NULL,
@@ -404,10 +474,20 @@ ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" F
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unavailable_periods" ADD CONSTRAINT "unavailable_periods_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cover_rules" ADD CONSTRAINT "cover_rules_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cover_rules" ADD CONSTRAINT "cover_rules_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_offers" ADD CONSTRAINT "shift_offers_shift_id_published_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_offers" ADD CONSTRAINT "shift_offers_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_receipt_file_id_files_id_fk" FOREIGN KEY ("receipt_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_decider_id_memberships_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_memberships_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -419,6 +499,9 @@ ALTER TABLE "contracts" ADD CONSTRAINT "contracts_membership_id_memberships_id_f
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -464,11 +547,20 @@ CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("auth_
 CREATE INDEX "unavailable_periods_by_member" ON "unavailable_periods" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "cover_rules_by_branch" ON "cover_rules" USING btree ("branch_id");--> statement-breakpoint
 CREATE INDEX "shift_offers_by_member" ON "shift_offers" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "documents_by_member" ON "documents" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "expenses_by_member" ON "expenses" USING btree ("membership_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_organisation" ON "expenses" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_pay_date" ON "expenses" USING btree ("org_id","pay_date");--> statement-breakpoint
+CREATE INDEX "expenses_pending" ON "expenses" USING btree ("org_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "files_unattached" ON "files" USING btree ("uploader_id") WHERE kind is null;--> statement-breakpoint
 CREATE INDEX "leave_adjustments_by_member" ON "leave_adjustments" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "leave_requests_by_member" ON "leave_requests" USING btree ("membership_id","end_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_pending" ON "leave_requests" USING btree ("org_id","start_date") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "memberships_by_organisation" ON "memberships" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "devices_by_auth_session" ON "devices" USING btree ("auth_session_id");--> statement-breakpoint
+CREATE INDEX "devices_by_member" ON "devices" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("membership_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("membership_id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_unique_name" ON "branches" USING btree ("org_id",lower(name));--> statement-breakpoint
 CREATE UNIQUE INDEX "roles_unique_name" ON "roles" USING btree ("org_id",lower(name));--> statement-breakpoint
 CREATE INDEX "locked_entries_by_lock" ON "locked_entries" USING btree ("lock_id");--> statement-breakpoint
