@@ -29,17 +29,28 @@ const WEEK_TEMPLATES = {
   },
 };
 
-// In the current week these `<member>:<weekday>` shifts are left unpublished.
-const DRAFT_SHIFT_KEYS = ['tom:5', 'marcus:4', 'marcus:5'];
+/** Returns the values that differ from the template in the current week, by `<member>:<weekday>`. */
+function buildCurrentWeekOverrides({ weekStart }) {
+  return {
+    'tom:5': { isDraft: true },
+    'marcus:4': { isDraft: true },
+    'marcus:5': { isDraft: true },
+    'priya:4': {
+      note: 'Flu clinic from 14:00 in the consultation room.',
+      previousTimes: { date: addDays(weekStart, 3), startTime: EARLY.startTime, endTime: EARLY.endTime },
+    },
+  };
+}
 
 function listTemplateItems(demo, branchKey, weekOffset) {
+  const overrides = weekOffset === 0 ? buildCurrentWeekOverrides(demo) : {};
   const items = Object.entries(WEEK_TEMPLATES[branchKey]).flatMap(([memberKey, timesByWeekday]) =>
     Object.entries(timesByWeekday).map(([weekday, times]) => ({
       ...times,
       weekday: Number(weekday),
       membershipId: demo.members[memberKey].id,
       label: demo.members[memberKey].roleLabels[0],
-      isDraft: weekOffset === 0 && DRAFT_SHIFT_KEYS.includes(`${memberKey}:${weekday}`),
+      ...overrides[`${memberKey}:${weekday}`],
     })),
   );
   if (branchKey === 'highStreet' && weekOffset >= 0)

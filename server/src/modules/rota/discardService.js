@@ -1,12 +1,12 @@
 import { inArray } from 'drizzle-orm';
 import { shifts } from '../../db/schema/rota.js';
 import { runTransaction } from '../../db/transaction.js';
-import { assessAssignment } from '../assignments/assessAssignment.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { describeShiftNotice } from '../shifts/shiftResponses.js';
 import { deferOverlapConstraints, upsertShifts } from '../shifts/shiftStorage.js';
 import { lockDraft } from './draftLookup.js';
+import { findRetentionBlocker } from './retainedAssignments.js';
 
 /** Returns the working-copy row that reverts a change. */
 export const buildRestoredShift = ({ before, after }) => ({
@@ -17,13 +17,8 @@ export const buildRestoredShift = ({ before, after }) => ({
 
 function findRestoreBlocker(schedule, shift) {
   if (!schedule || shift.hasTimeEntry) return null;
-  const scheduleAfterDiscard = {
-    ...schedule,
-    // A sick member's shift stays theirs.
-    absences: schedule.absences.filter(({ kind }) => kind === 'leave'),
-    shifts: schedule.shifts.filter(({ rotaWeekId }) => rotaWeekId !== shift.rotaWeekId),
-  };
-  return assessAssignment(scheduleAfterDiscard, shift).blocker;
+  const otherWeekShifts = schedule.shifts.filter(({ rotaWeekId }) => rotaWeekId !== shift.rotaWeekId);
+  return findRetentionBlocker({ ...schedule, shifts: otherWeekShifts }, shift);
 }
 
 /** Resets the working copy to the published copy. A shift that its assignee can no longer work is opened. */

@@ -6,13 +6,13 @@ import { rotaWeeks, shifts } from '../../db/schema/rota.js';
 import { runTransaction } from '../../db/transaction.js';
 import { addDays, getWeekStart } from '../../lib/dates.js';
 import { createConflictError } from '../../lib/errors.js';
-import { assessAssignment } from '../assignments/assessAssignment.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { describeShiftNotice } from '../shifts/shiftResponses.js';
 import { upsertShifts } from '../shifts/shiftStorage.js';
 import { findLengthErrors, resolveShiftInstants } from '../shifts/shiftTimes.js';
 import { listMissingItems } from './missingItems.js';
+import { findRetentionBlocker } from './retainedAssignments.js';
 import {
   findRotaWeek,
   getEditableBranch,
@@ -43,8 +43,7 @@ function planShifts(candidates, schedules) {
     // A clock change can take a copied night shift over the maximum length.
     const lengthErrors = findLengthErrors(shift);
     const schedule = schedules.get(shift.membershipId);
-    const blocker =
-      schedule && assessAssignment(schedule, shift, { draftRotaWeekId: shift.rotaWeekId }).blocker;
+    const blocker = schedule && findRetentionBlocker(schedule, shift);
 
     if (lengthErrors) {
       plan.skippedShifts.push(describeShiftNotice(shift, Object.values(lengthErrors)[0]));
@@ -73,7 +72,11 @@ export async function addDraftShifts(tx, actor, branch, items) {
   await lockRotaWeeks(tx, rotaWeekIds);
   await lockMemberships(tx, membershipIds);
 
-  const existingShifts = await tx.db.select().from(shifts).where(inArray(shifts.rotaWeekId, rotaWeekIds));
+  const existingShifts = await tx.db
+    .select()
+    .from(shifts)
+    .where(inArray(shifts.rotaWeekId, rotaWeekIds))
+    .orderBy(shifts.id);
   const schedules = await loadSchedules(tx, actor.organisation, {
     membershipIds,
     fromDate: dates[0],

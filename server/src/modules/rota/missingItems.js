@@ -1,3 +1,5 @@
+import { groupBy } from '../../lib/collections.js';
+
 const buildSourceKey = ({ date, startTime, endTime, membershipId, label }) =>
   `${date} ${startTime} ${endTime} ${membershipId ?? label}`;
 
@@ -6,13 +8,14 @@ const buildSourceKey = ({ date, startTime, endTime, membershipId, label }) =>
  * that it was created from, even after an edit, or else an identical one.
  */
 export function listMissingItems(items, existingShifts) {
-  const missingItems = items.map((item) => ({ ...item, sourceKey: buildSourceKey(item) }));
+  const keyedItems = items.map((item) => ({ ...item, sourceKey: buildSourceKey(item) }));
+  const missingItemsByKey = groupBy(keyedItems, (item) => item.sourceKey);
+  const removeItem = (sourceKey) => missingItemsByKey.get(sourceKey)?.shift();
 
+  const unmatchedShifts = [];
   for (const shift of existingShifts) {
-    const itemIndex = [shift.sourceKey, buildSourceKey(shift)]
-      .map((key) => missingItems.findIndex((item) => item.sourceKey === key))
-      .find((index) => index >= 0);
-    if (itemIndex !== undefined) missingItems.splice(itemIndex, 1);
+    if (!removeItem(shift.sourceKey)) unmatchedShifts.push(shift);
   }
-  return missingItems;
+  for (const shift of unmatchedShifts) removeItem(buildSourceKey(shift));
+  return [...missingItemsByKey.values()].flat();
 }

@@ -21,7 +21,8 @@ const rotaMemberSchema = z
   .object({
     id: idSchema,
     name: z.string(),
-    isAssignable: z.boolean(),
+    roleLabel: z.string().meta({ description: "The default label of the member's new shifts." }),
+    isAssignable: z.boolean().meta({ description: 'Whether the caller can give the member a shift.' }),
     hours: z
       .object({ plannedMinutes: z.int(), thresholdMinutes: z.int().nullable(), overtimeMinutes: z.int() })
       .nullable()

@@ -15,10 +15,10 @@ import { buildRotaWeekView } from './rotaWeekView.js';
 
 // The branch's active members, and anyone else who has a shift in the week.
 const selectRotaMembers = defineStatement('select_rota_members', (db) => {
-  const { id, orgId, userId, name, status, branchIds } = memberships;
+  const { id, orgId, userId, name, status, branchIds, roleLabels } = memberships;
   const isBranchMember = and(eq(status, 'active'), sql`${sql.placeholder('branchId')} = any(${branchIds})`);
   return db
-    .select({ id, userId, name, status, branchIds })
+    .select({ id, userId, name, status, branchIds, roleLabels })
     .from(memberships)
     .where(
       and(
@@ -111,7 +111,7 @@ export async function getRotaWeekView(context, actor, { branchId, weekStart }) {
     members,
     versionsByMember,
     absences,
-    otherBranchShifts,
+    otherBranchShifts: otherBranchShifts.filter((shift) => canEdit || shift.isPublishedCopy),
   });
 }
 

@@ -1,6 +1,7 @@
 // Builds the response of the rota grid from loaded rows.
 import { groupBy } from '../../lib/collections.js';
 import { addDays, listDates } from '../../lib/dates.js';
+import { hasBranchPermission } from '../../lib/permissions.js';
 import { getVisibleAbsenceKind, isAbsentOn, isAssigneeAway } from '../absences/absenceRules.js';
 import { calculatePlannedHours, removeDuplicateCopies } from '../assignments/plannedHours.js';
 import { listBankHolidays } from '../bankHolidays/bankHolidays.js';
@@ -51,7 +52,8 @@ function describeMembers(actor, dates, week) {
     return {
       id: member.id,
       name: member.name,
-      isAssignable: member.status === 'active',
+      roleLabel: member.roleLabels[0] ?? '',
+      isAssignable: member.status === 'active' && hasBranchPermission(actor, 'rota.edit', member.branchIds),
       hours: canViewHours ? hours : null,
       absences: describeAbsences(actor, dates, member, absencesByMember.get(member.id) ?? []),
       otherBranchShifts: canViewHours

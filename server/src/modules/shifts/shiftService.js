@@ -8,7 +8,7 @@ import { requireBranchPermission } from '../../lib/permissions.js';
 import { assessAssignment } from '../assignments/assessAssignment.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
-import { ensureRotaWeek, getEditableBranch, lockRotaWeeks } from '../rota/rotaWeekLookup.js';
+import { ensureRotaWeek, findRotaWeek, getEditableBranch, lockRotaWeeks } from '../rota/rotaWeekLookup.js';
 import { getWorkingShift } from './shiftLookup.js';
 import { calculateShiftMinutes, findLengthErrors, resolveShiftInstants } from './shiftTimes.js';
 
@@ -78,8 +78,8 @@ export async function previewShift(context, actor, values) {
   const storedShift = values.id && (await getWorkingShift(context, actor, values.id));
   if (storedShift && storedShift.branchId !== branch.id) throw createNotFoundError('shift');
 
-  const rotaWeek = await ensureRotaWeek(context, branch, getWeekStart(values.date));
-  const shift = buildShift(actor, { ...values, rotaWeekId: rotaWeek.id });
+  const rotaWeek = await findRotaWeek(context, branch.id, getWeekStart(values.date));
+  const shift = buildShift(actor, { ...values, rotaWeekId: rotaWeek?.id });
   return {
     minutes: calculateShiftMinutes(shift),
     ...(await assessDraftShift(context, actor, shift, storedShift)),
