@@ -276,6 +276,18 @@ CREATE TABLE "roles" (
 	"preset" "role_preset"
 );
 --> statement-breakpoint
+CREATE TABLE "patterns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"week_count" integer NOT NULL,
+	"anchor_week_start" date NOT NULL,
+	"items" jsonb NOT NULL,
+	CONSTRAINT "patterns_week_count" CHECK (week_count between 1 and 8),
+	CONSTRAINT "patterns_anchor_on_monday" CHECK (extract(isodow from anchor_week_start) = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "locked_entries" (
 	"time_entry_id" uuid PRIMARY KEY NOT NULL,
 	"lock_id" uuid NOT NULL,
@@ -505,6 +517,8 @@ ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patterns" ADD CONSTRAINT "patterns_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patterns" ADD CONSTRAINT "patterns_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_time_entry_id_time_entries_id_fk" FOREIGN KEY ("time_entry_id") REFERENCES "public"."time_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_lock_id_period_locks_id_fk" FOREIGN KEY ("lock_id") REFERENCES "public"."period_locks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -563,6 +577,7 @@ CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("membersh
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("membership_id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_unique_name" ON "branches" USING btree ("org_id",lower(name));--> statement-breakpoint
 CREATE UNIQUE INDEX "roles_unique_name" ON "roles" USING btree ("org_id",lower(name));--> statement-breakpoint
+CREATE UNIQUE INDEX "patterns_unique_name" ON "patterns" USING btree ("branch_id",lower(name));--> statement-breakpoint
 CREATE INDEX "locked_entries_by_lock" ON "locked_entries" USING btree ("lock_id");--> statement-breakpoint
 CREATE INDEX "locked_entries_by_member" ON "locked_entries" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "locked_items_by_lock" ON "locked_items" USING btree ("lock_id");--> statement-breakpoint
