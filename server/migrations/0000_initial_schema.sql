@@ -12,6 +12,7 @@ CREATE TYPE "public"."role_preset" AS ENUM('owner', 'manager', 'staff');--> stat
 CREATE TYPE "public"."payroll_item_kind" AS ENUM('annualLeave', 'unpaidLeave', 'sickness', 'expense');--> statement-breakpoint
 CREATE TYPE "public"."rota_week_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."swap_status" AS ENUM('offered', 'awaiting_manager', 'done', 'declined', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."task_status" AS ENUM('open', 'done');--> statement-breakpoint
 CREATE TYPE "public"."clock_event_type" AS ENUM('clockIn', 'breakStart', 'breakEnd', 'clockOut');--> statement-breakpoint
 CREATE TYPE "public"."time_entry_change_kind" AS ENUM('added', 'corrected', 'amended', 'finished', 'approved', 'voided');--> statement-breakpoint
 CREATE TYPE "public"."time_entry_flag" AS ENUM('outsideRadius', 'locationDenied', 'locationUnavailable', 'deviceClock', 'overlap', 'forgottenClockOut', 'memberRemoved', 'afterLock');--> statement-breakpoint
@@ -34,6 +35,22 @@ CREATE TABLE "amendments" (
 	"decided_at" timestamp (3) with time zone,
 	"rejection_reason" text DEFAULT '' NOT NULL,
 	CONSTRAINT "amendments_time_order" CHECK (proposed_out > proposed_in)
+);
+--> statement-breakpoint
+CREATE TABLE "announcement_reads" (
+	"announcement_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "announcement_reads_announcement_id_membership_id_pk" PRIMARY KEY("announcement_id","membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"branch_id" uuid,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "auth_sessions" (
@@ -416,6 +433,22 @@ CREATE TABLE "swap_requests" (
 	CONSTRAINT "swap_requests_required_shift" CHECK (case when to_membership_id is null then to_shift else from_shift end is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"status" "task_status" DEFAULT 'open' NOT NULL,
+	"checklist" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"completed_by_id" uuid,
+	CONSTRAINT "tasks_completion_time" CHECK ((status = 'done') = (completed_at is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "clock_events" (
 	"membership_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -482,6 +515,11 @@ ALTER TABLE "amendments" ADD CONSTRAINT "amendments_membership_id_memberships_id
 ALTER TABLE "amendments" ADD CONSTRAINT "amendments_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "amendments" ADD CONSTRAINT "amendments_time_entry_id_time_entries_id_fk" FOREIGN KEY ("time_entry_id") REFERENCES "public"."time_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "amendments" ADD CONSTRAINT "amendments_decider_id_memberships_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -546,6 +584,11 @@ ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_from_membership_id_mem
 ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_to_membership_id_memberships_id_fk" FOREIGN KEY ("to_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_from_shift_id_published_shifts_id_fk" FOREIGN KEY ("from_shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "swap_requests" ADD CONSTRAINT "swap_requests_to_shift_id_published_shifts_id_fk" FOREIGN KEY ("to_shift_id") REFERENCES "public"."published_shifts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_owner_id_memberships_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_completed_by_id_memberships_id_fk" FOREIGN KEY ("completed_by_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -556,6 +599,8 @@ ALTER TABLE "time_entry_changes" ADD CONSTRAINT "time_entry_changes_author_id_me
 CREATE UNIQUE INDEX "amendments_one_pending" ON "amendments" USING btree ("time_entry_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "amendments_pending_by_branch" ON "amendments" USING btree ("branch_id","date") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "amendments_by_member" ON "amendments" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "announcement_reads_unread" ON "announcement_reads" USING btree ("membership_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "announcements_by_organisation" ON "announcements" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_by_user" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint
 CREATE INDEX "unavailable_periods_by_member" ON "unavailable_periods" USING btree ("membership_id");--> statement-breakpoint
@@ -570,6 +615,7 @@ CREATE INDEX "files_unattached" ON "files" USING btree ("uploader_id") WHERE kin
 CREATE INDEX "leave_adjustments_by_member" ON "leave_adjustments" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "leave_requests_by_member" ON "leave_requests" USING btree ("membership_id","end_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_pending" ON "leave_requests" USING btree ("org_id","start_date") WHERE status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_unique_payroll_number" ON "memberships" USING btree ("org_id",lower(payroll_number));--> statement-breakpoint
 CREATE INDEX "memberships_by_organisation" ON "memberships" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "devices_by_auth_session" ON "devices" USING btree ("auth_session_id");--> statement-breakpoint
 CREATE INDEX "devices_by_member" ON "devices" USING btree ("membership_id");--> statement-breakpoint
@@ -598,6 +644,8 @@ CREATE INDEX "swap_requests_by_colleague" ON "swap_requests" USING btree ("to_me
 CREATE INDEX "swap_requests_by_from_shift" ON "swap_requests" USING btree ("from_shift_id");--> statement-breakpoint
 CREATE INDEX "swap_requests_by_to_shift" ON "swap_requests" USING btree ("to_shift_id");--> statement-breakpoint
 CREATE INDEX "swap_requests_by_status" ON "swap_requests" USING btree ("org_id","status");--> statement-breakpoint
+CREATE INDEX "tasks_by_organisation" ON "tasks" USING btree ("org_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_by_owner" ON "tasks" USING btree ("owner_id","status","deadline");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("membership_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_by_clock_out" ON "time_entries" USING btree ("membership_id","clock_out");--> statement-breakpoint

@@ -9,6 +9,7 @@ import {
   pgTable,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineDecimalColumn, defineIdColumn, defineInstantColumn } from '../columns.js';
@@ -45,6 +46,7 @@ export const memberships = pgTable(
   },
   (table) => [
     unique('memberships_unique_user').on(table.userId, table.orgId),
+    uniqueIndex('memberships_unique_payroll_number').on(table.orgId, sql`lower(payroll_number)`),
     index('memberships_by_organisation').on(table.orgId),
   ],
 );

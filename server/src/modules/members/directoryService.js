@@ -1,8 +1,8 @@
 import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { memberships } from '../../db/schema/memberships.js';
 import { defineStatement } from '../../db/statements.js';
-import { canManageMember, canOpenProfile } from './memberAccess.js';
 import { selectMembersWithRoles } from './memberLookup.js';
+import { compareByName, summarizeMember } from './memberResponses.js';
 
 const selectBranchMembers = defineStatement('select_directory_members', (db) =>
   selectMembersWithRoles(db).where(
@@ -14,27 +14,6 @@ const selectBranchMembers = defineStatement('select_directory_members', (db) =>
     ),
   ),
 );
-
-const nameCollator = new Intl.Collator('en-GB');
-
-/** Orders by name. The database's collation depends on how it was created, so it is not used. */
-export const compareByName = (first, second) => nameCollator.compare(first.name, second.name);
-
-/** Converts a member with its `role` to `memberSummarySchema`. */
-export function summarizeMember(actor, member) {
-  const { id, name, status, branchIds, roleLabels } = member;
-  return {
-    id,
-    name,
-    status,
-    branchIds,
-    roleLabels,
-    roleName: member.role.name,
-    hasAccount: member.userId !== null,
-    canOpenProfile: canOpenProfile(actor, member),
-    canAdmit: status === 'pending' && canManageMember(actor, member),
-  };
-}
 
 /** Lists the members of the actor's branches. Pending and former ones need access to their profile. */
 export async function listMembers(context, actor) {

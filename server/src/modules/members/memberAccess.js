@@ -6,6 +6,7 @@ import {
   hasBranchPermission,
   hasPermission,
 } from '../../lib/permissions.js';
+import { canGrantRole } from '../roles/roleRules.js';
 
 /** Editing profiles and contracts, and adding, admitting and removing members, need both flags. */
 export const MANAGE_STAFF_PERMISSIONS = ['staff.view', 'rota.edit'];
@@ -15,28 +16,22 @@ export const isOwnerRole = (role) => role.preset === 'owner';
 export const canManageStaff = (actor, branchIds) =>
   MANAGE_STAFF_PERMISSIONS.every((permission) => hasBranchPermission(actor, permission, branchIds));
 
-/** Returns why `actor` cannot change a holder of `role`, or null. */
-function findRoleRefusal(actor, role) {
-  if (isOwnerRole(role) && !actor.isOwner) return 'Only an Owner can change an Owner.';
-  if (!role.permissions.every((permission) => hasPermission(actor, permission))) {
-    return "You can't change someone who has permissions that you don't.";
-  }
-  return null;
-}
-
-export const canChangeRoleHolder = (actor, role) => findRoleRefusal(actor, role) === null;
-
-export function requireChangeableRoleHolder(actor, role) {
-  const refusal = findRoleRefusal(actor, role);
-  if (refusal) throw createForbiddenError(refusal);
+/** An actor can change only the holders of a role that they could grant. */
+export function requireChangeableMember(actor, { role }) {
+  if (canGrantRole(actor, role)) return;
+  throw createForbiddenError(
+    isOwnerRole(role)
+      ? 'Only an Owner can change an Owner.'
+      : "You can't change someone who has permissions that you don't.",
+  );
 }
 
 export const canManageMember = (actor, member) =>
-  canManageStaff(actor, member.branchIds) && canChangeRoleHolder(actor, member.role);
+  canManageStaff(actor, member.branchIds) && canGrantRole(actor, member.role);
 
 export function requireManageableMember(actor, member) {
   if (!canManageStaff(actor, member.branchIds)) throw createForbiddenError();
-  requireChangeableRoleHolder(actor, member.role);
+  requireChangeableMember(actor, member);
 }
 
 export const canEditContracts = (actor, member) =>

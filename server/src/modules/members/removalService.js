@@ -6,24 +6,29 @@ import { broadcastToOrganisation, disconnectMembers } from '../liveUpdates/broad
 import { openMemberShifts } from '../shifts/openMemberShifts.js';
 import { lockMemberAndOwners, requireOtherOwner } from './ownerLocks.js';
 
-/**
- * Ends a pending or active membership with every effect of removal. Throws 409 for the last Owner.
- * It takes the membership locks itself.
- */
-export async function endMembership(tx, { id, orgId }) {
-  const member = await lockMemberAndOwners(tx, orgId, id);
-  if (member.status === 'removed') return;
-  requireOtherOwner(member);
-
+async function openFutureShifts(tx, member) {
   const currentTime = tx.getCurrentTime();
-  const removedAt = member.status === 'active' ? currentTime : member.removedAt;
-  await tx.db.update(memberships).set({ status: 'removed', removedAt }).where(eq(memberships.id, id));
-
-  const [{ timezone }] = await tx.db.select().from(organisations).where(eq(organisations.id, orgId));
+  const [{ timezone }] = await tx.db.select().from(organisations).where(eq(organisations.id, member.orgId));
   await openMemberShifts(tx, member, {
     fromDate: toLocalDate(currentTime, timezone),
     isAffected: (shift) => shift.start > currentTime,
   });
-  disconnectMembers(tx, [id]);
-  broadcastToOrganisation(tx, orgId, ['members']);
+}
+
+/** Applies every effect of removal without the last-Owner check. The caller holds the membership lock. */
+export async function applyRemoval(tx, member) {
+  // `removedAt` records the end of an active membership, so a declined applicant is not former staff.
+  const removedAt = member.status === 'active' ? tx.getCurrentTime() : member.removedAt;
+  await tx.db.update(memberships).set({ status: 'removed', removedAt }).where(eq(memberships.id, member.id));
+
+  await openFutureShifts(tx, member);
+  disconnectMembers(tx, [member.id]);
+  broadcastToOrganisation(tx, member.orgId, ['members']);
+}
+
+/** Locks and ends a pending or active membership. Throws 409 for the last Owner who can sign in. */
+export async function endMembership(tx, { id, orgId }) {
+  const member = await lockMemberAndOwners(tx, orgId, id);
+  requireOtherOwner(member);
+  if (member.status !== 'removed') await applyRemoval(tx, member);
 }

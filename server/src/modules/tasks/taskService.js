@@ -1,0 +1,153 @@
+import { and, eq } from 'drizzle-orm';
+import { tasks } from '../../db/schema/tasks.js';
+import { runTransaction } from '../../db/transaction.js';
+import {
+  createConflictError,
+  createForbiddenError,
+  createNotFoundError,
+  createValidationError,
+} from '../../lib/errors.js';
+import { formatDate, getFirstName } from '../../lib/formatting.js';
+import { requireBranchPermission } from '../../lib/permissions.js';
+import { toInstant } from '../../lib/timeZones.js';
+import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
+import { requireAssignableBranches } from '../members/memberBranches.js';
+import { getMember } from '../members/memberLookup.js';
+import { notifyMembers } from '../notifications/notifyMembers.js';
+import { getTask } from './taskLookup.js';
+import { canEditTask, canViewTask, mergeChecklist } from './taskRules.js';
+
+async function requireAssignableOwner(tx, actor, { branchId, ownerId }) {
+  await requireAssignableBranches(tx, actor, [branchId]);
+  if (ownerId === actor.membershipId) return;
+
+  requireBranchPermission(actor, 'rota.edit', [branchId]);
+  const owner = await getMember(tx, actor, ownerId);
+  if (owner.status !== 'active' || !owner.branchIds.includes(branchId)) {
+    throw createValidationError({ ownerId: 'Choose someone who works at this branch.' });
+  }
+}
+
+function buildColumnValues(actor, { deadlineDate, deadlineTime, checklist, ...values }, storedItems) {
+  return {
+    ...values,
+    deadline: toInstant(deadlineDate, deadlineTime, actor.organisation.timezone),
+    checklist: mergeChecklist(storedItems, checklist),
+  };
+}
+
+/** Locks and returns the task row. Throws 403 unless `isAllowed(actor, task)`. */
+async function lockTask(tx, actor, taskId, isAllowed) {
+  const [task] = await tx.db
+    .select()
+    .from(tasks)
+    .where(and(eq(tasks.id, taskId), eq(tasks.orgId, actor.orgId)))
+    .for('update');
+  if (!task) throw createNotFoundError('task');
+  if (!isAllowed(actor, task)) throw createForbiddenError();
+  return task;
+}
+
+async function setTaskValues(tx, actor, taskId, values) {
+  await tx.db.update(tasks).set(values).where(eq(tasks.id, taskId));
+  broadcastToOrganisation(tx, actor.orgId, ['tasks']);
+  return getTask(tx, actor, taskId);
+}
+
+async function notifyColleague(tx, actor, task, message) {
+  if (message.membershipId === actor.membershipId) return;
+  await notifyMembers(tx, [{ ...message, kind: 'task', path: `/tasks/${task.id}` }]);
+}
+
+function notifyOwner(tx, actor, task, title) {
+  const body = `${task.title}, due ${formatDate(task.deadlineDate)} at ${task.deadlineTime}`;
+  return notifyColleague(tx, actor, task, { membershipId: task.ownerId, title, body });
+}
+
+const notifyNewOwner = (tx, actor, task) =>
+  notifyOwner(tx, actor, task, `New task from ${getFirstName(actor.name)}`);
+
+export function createTask(context, actor, values) {
+  return runTransaction(context, async (tx) => {
+    await requireAssignableOwner(tx, actor, values);
+    const [{ id }] = await tx.db
+      .insert(tasks)
+      .values({
+        ...buildColumnValues(actor, values, []),
+        orgId: actor.orgId,
+        authorId: actor.membershipId,
+        createdAt: tx.getCurrentTime(),
+      })
+      .returning({ id: tasks.id });
+    broadcastToOrganisation(tx, actor.orgId, ['tasks']);
+
+    const task = await getTask(tx, actor, id);
+    await notifyNewOwner(tx, actor, task);
+    return task;
+  });
+}
+
+export function updateTask(context, actor, taskId, values) {
+  return runTransaction(context, async (tx) => {
+    const storedTask = await lockTask(tx, actor, taskId, canEditTask);
+    const hasNewOwner = values.ownerId !== storedTask.ownerId;
+    // The other fields stay editable after the owner has left the branch.
+    if (hasNewOwner || values.branchId !== storedTask.branchId)
+      await requireAssignableOwner(tx, actor, values);
+
+    const task = await setTaskValues(
+      tx,
+      actor,
+      taskId,
+      buildColumnValues(actor, values, storedTask.checklist),
+    );
+    if (hasNewOwner) {
+      await notifyNewOwner(tx, actor, task);
+    } else if (task.deadline.getTime() !== storedTask.deadline.getTime()) {
+      await notifyOwner(tx, actor, task, 'Task deadline changed');
+    }
+    return task;
+  });
+}
+
+export function setChecklistItemDone(context, actor, { taskId, itemId, done }) {
+  return runTransaction(context, async (tx) => {
+    const storedTask = await lockTask(tx, actor, taskId, canViewTask);
+    if (!storedTask.checklist.some((item) => item.id === itemId)) {
+      throw createConflictError(
+        'checklist_item_removed',
+        'Someone has just taken that item off the checklist.',
+      );
+    }
+    const checklist = storedTask.checklist.map((item) => (item.id === itemId ? { ...item, done } : item));
+    return setTaskValues(tx, actor, taskId, { checklist });
+  });
+}
+
+export function setTaskStatus(context, actor, taskId, status) {
+  return runTransaction(context, async (tx) => {
+    const storedTask = await lockTask(tx, actor, taskId, canViewTask);
+    if (status === storedTask.status) return getTask(tx, actor, taskId);
+    if (status === 'open')
+      return setTaskValues(tx, actor, taskId, { status, completedAt: null, completedById: null });
+
+    await notifyColleague(tx, actor, storedTask, {
+      membershipId: storedTask.authorId,
+      title: `${getFirstName(actor.name)} finished a task`,
+      body: storedTask.title,
+    });
+    return setTaskValues(tx, actor, taskId, {
+      status,
+      completedAt: tx.getCurrentTime(),
+      completedById: actor.membershipId,
+    });
+  });
+}
+
+export function deleteTask(context, actor, taskId) {
+  return runTransaction(context, async (tx) => {
+    await lockTask(tx, actor, taskId, canEditTask);
+    await tx.db.delete(tasks).where(eq(tasks.id, taskId));
+    broadcastToOrganisation(tx, actor.orgId, ['tasks']);
+  });
+}
