@@ -1,1 +1,5 @@
-export const availabilityRoutes = [];
+import { AvailabilityScreen } from './AvailabilityScreen';
+
+export const availabilityRoutes = [
+  { name: 'Availability', path: 'availability', component: AvailabilityScreen },
+];

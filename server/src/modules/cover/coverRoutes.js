@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idParamsSchema, idSchema, weekStartSchema } from '../../lib/schemas.js';
+import { dateSchema, idParamsSchema, weekStartSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
 import { createCoverRule, deleteCoverRule, listCoverRules, updateCoverRule } from './coverRuleService.js';
 import {
@@ -126,10 +126,11 @@ export function registerCoverRoutes(router, context) {
       summary: 'Assign an unfilled or new shift, and publish it alone',
       permissions: ['rota.edit'],
       body: assignCoverBodySchema,
-      responses: { 200: z.object({ shiftId: idSchema }) },
+      responses: { 200: coverSearchSchema },
     }),
     async (req, res) => {
-      res.json(await assignCover(context, req.actor, req.input.body));
+      const shiftId = await assignCover(context, req.actor, req.input.body);
+      res.json(await searchCover(context, req.actor, { shiftId }));
     },
   );
 
@@ -140,10 +141,11 @@ export function registerCoverRoutes(router, context) {
       summary: 'Offer an unfilled or new shift to all who can cover it, and publish it alone',
       permissions: ['rota.edit'],
       body: coverTargetSchema,
-      responses: { 200: z.object({ shiftId: idSchema, recipientCount: z.int() }) },
+      responses: { 200: coverSearchSchema },
     }),
     async (req, res) => {
-      res.json(await offerCover(context, req.actor, req.input.body));
+      const shiftId = await offerCover(context, req.actor, req.input.body);
+      res.json(await searchCover(context, req.actor, { shiftId }));
     },
   );
 }

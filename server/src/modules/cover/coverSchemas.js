@@ -92,11 +92,13 @@ const candidateSchema = z
 
 export const coverSearchSchema = z
   .object({
+    shiftId: idSchema.nullable().meta({ description: 'Null for a new shift.' }),
     shift: coverShiftSchema,
     branchName: z.string(),
     assigneeName: z.string().nullable(),
     status: z.enum(['needed', 'covered', 'ended']),
     candidates: z.array(candidateSchema),
     canOffer: z.boolean(),
+    recipientCount: z.int().meta({ description: 'The candidates whom an offer reaches.' }),
   })
   .meta({ id: 'CoverSearch' });

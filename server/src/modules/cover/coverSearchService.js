@@ -23,8 +23,9 @@ function buildOpenShift(actor, values) {
     membershipId: null,
   };
   const lengthErrors = findLengthErrors(shift);
-  if (lengthErrors) throw createValidationError(lengthErrors);
-  return shift;
+  if (!lengthErrors) return shift;
+  const [[field, message]] = Object.entries(lengthErrors);
+  throw createValidationError({ [`newShift.${field}`]: message });
 }
 
 export async function getCoverStatus(context, shift) {
@@ -86,8 +87,10 @@ export async function searchCover(context, actor, target) {
   const branches = await listBranches(context, actor.orgId);
   const findOtherBranchName = ({ branchIds }) =>
     branchIds.includes(branch.id) ? null : branches.find(({ id }) => branchIds.includes(id)).name;
+  const recipients = candidates.filter(({ member }) => canReceiveOffer(actor, member));
 
   return {
+    shiftId: shift.id ?? null,
     shift: describeShiftValues(shift),
     branchName: branch.name,
     assigneeName: assignee?.name ?? null,
@@ -102,7 +105,8 @@ export async function searchCover(context, actor, target) {
     })),
     canOffer:
       isSwappable(shift, context.getCurrentTime()) &&
-      candidates.some(({ member }) => canReceiveOffer(actor, member) && !offeredIds.includes(member.id)),
+      recipients.some(({ member }) => !offeredIds.includes(member.id)),
+    recipientCount: recipients.length,
   };
 }
 

@@ -1,4 +1,4 @@
-// Fills a gap. Both operations publish that one shift, and leave the week's other drafts unpublished.
+// Fills a gap. Both operations publish only that shift, and return its id.
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { lockMemberships } from '../../db/locks.js';
@@ -71,7 +71,7 @@ export function assignCover(context, actor, { membershipId, ...target }) {
     await shortenInterruptedShift(tx, shift, branch);
     await publishShift(tx, { ...shift, membershipId }, branch);
     await notifyMembers(tx, [buildAssignedMessage(shift, branch, membershipId)]);
-    return { shiftId: shift.id };
+    return shift.id;
   });
 }
 
@@ -99,6 +99,6 @@ export function offerCover(context, actor, target) {
       tx,
       recipients.map(({ member }) => buildOfferMessage(shift, branch, member.id)),
     );
-    return { shiftId: shift.id, recipientCount: recipients.length };
+    return shift.id;
   });
 }

@@ -1,0 +1,28 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { removeListItem, saveListItem } from '../../../api/listCache';
+import { deleteCoverRule, fetchCoverRules, saveCoverRule } from '../api/coverRequests';
+import { coverKeys } from '../lib/coverKeys';
+
+const meta = { topics: ['cover'] };
+
+export function useCoverRulesQuery(branchId) {
+  return useQuery({ queryKey: coverKeys.rules(branchId), queryFn: () => fetchCoverRules(branchId), meta });
+}
+
+export function useSaveCoverRuleMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: saveCoverRule,
+    onSuccess: (rule) => saveListItem(queryClient, coverKeys.rules(rule.branchId), rule),
+    meta,
+  });
+}
+
+export function useDeleteCoverRuleMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: deleteCoverRule,
+    onSuccess: (_data, rule) => removeListItem(queryClient, coverKeys.rules(rule.branchId), rule.id),
+    meta,
+  });
+}

@@ -1,0 +1,9 @@
+export { CandidateList } from './components/CandidateList';
+export { CoverRuleSheet } from './components/CoverRuleSheet';
+export { CoverSummary } from './components/CoverSummary';
+export { DayView } from './components/DayView';
+export { GapPicker } from './components/GapPicker';
+export { OfferCoverButton } from './components/OfferCoverButton';
+export { useShortfallsQuery } from './hooks/coverQueries';
+export { useCoverRulesQuery } from './hooks/coverRuleQueries';
+export { useGapSelection } from './hooks/useGapSelection';
