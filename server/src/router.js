@@ -13,6 +13,7 @@ import { registerCoverRoutes } from './modules/cover/coverRoutes.js';
 import { registerDocumentRoutes } from './modules/documents/documentRoutes.js';
 import { registerExpenseRoutes } from './modules/expenses/expenseRoutes.js';
 import { registerFileRoutes } from './modules/files/fileRoutes.js';
+import { registerHealthRoutes } from './modules/health/healthRoutes.js';
 import { registerJoinCodeRoutes } from './modules/joinCodes/joinCodeRoutes.js';
 import { registerLeaveRoutes } from './modules/leave/leaveRoutes.js';
 import { registerMemberRoutes } from './modules/members/memberRoutes.js';
@@ -51,6 +52,7 @@ export function createRouter(context) {
   registerDocumentRoutes(router, context);
   registerExpenseRoutes(router, context);
   registerFileRoutes(router, context);
+  registerHealthRoutes(router, context);
   registerJoinCodeRoutes(router, context);
   registerLeaveRoutes(router, context);
   registerMemberRoutes(router, context);

@@ -40,3 +40,7 @@ export function assertResponseContract(method, pathname, response) {
     );
   }
 }
+
+/** Follows a `$ref` to its component schema. */
+export const resolveSchema = (schema) =>
+  schema?.$ref ? document.components.schemas[schema.$ref.split('/').at(-1)] : schema;
