@@ -650,6 +650,7 @@ CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("memb
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_by_clock_out" ON "time_entries" USING btree ("membership_id","clock_out");--> statement-breakpoint
 CREATE INDEX "time_entries_unreviewed" ON "time_entries" USING btree ("branch_id","clock_in") WHERE flagged and status <> 'approved';--> statement-breakpoint
+CREATE INDEX "time_entries_after_lock" ON "time_entries" USING btree ("org_id","date") WHERE arrived_after_lock;--> statement-breakpoint
 CREATE INDEX "time_entries_by_branch" ON "time_entries" USING btree ("branch_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_by_shift" ON "time_entries" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "time_entry_changes_by_entry" ON "time_entry_changes" USING btree ("time_entry_id");

@@ -87,6 +87,9 @@ export const timeEntries = pgTable(
     index('time_entries_unreviewed')
       .on(table.branchId, table.clockIn)
       .where(sql`flagged and status <> 'approved'`),
+    index('time_entries_after_lock')
+      .on(table.orgId, table.date)
+      .where(sql`arrived_after_lock`),
     index('time_entries_by_branch').on(table.branchId, table.date),
     index('time_entries_by_shift').on(table.shiftId),
     check('time_entries_time_order', sql`clock_out >= clock_in`),

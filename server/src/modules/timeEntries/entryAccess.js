@@ -5,6 +5,7 @@ import {
   canViewMemberRecords,
   requireDecisionPermission,
 } from '../../lib/permissions.js';
+import { hasOverlap } from './entryFlags.js';
 
 const toMemberAtBranch = ({ membershipId, branchId }) => ({ id: membershipId, branchIds: [branchId] });
 
@@ -24,3 +25,6 @@ export const canDecideTime = (actor, record) =>
 export function requireTimeDecisionPermission(actor, record) {
   requireDecisionPermission(actor, 'time.approve', toMemberAtBranch(record));
 }
+
+export const canApproveEntry = (actor, entry) =>
+  entry.status === 'closed' && !entry.isLocked && !hasOverlap(entry) && canDecideTime(actor, entry);

@@ -13,8 +13,12 @@ export function addMatchWindows(shifts) {
   });
 }
 
-export function matchShift(shifts, clockIn) {
-  return addMatchWindows(shifts).findLast(({ matchFrom, end }) => matchFrom <= clockIn && clockIn < end);
+/** Without `branchId`, a shift at any branch can match. */
+export function matchShift(shifts, { clockIn, branchId }) {
+  return addMatchWindows(shifts).findLast(
+    (shift) =>
+      shift.matchFrom <= clockIn && clockIn < shift.end && (!branchId || shift.branchId === branchId),
+  );
 }
 
 /** Only the first entry of a shift can be late, so clocking in again after lunch is not. */

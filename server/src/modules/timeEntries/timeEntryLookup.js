@@ -1,5 +1,5 @@
 // Time entry queries that other modules share.
-import { and, between, eq, gt, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gt, isNull, lt, or, sql } from 'drizzle-orm';
 import { lockMemberships } from '../../db/locks.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';
@@ -8,16 +8,20 @@ import { addMinutes } from '../../lib/timeZones.js';
 import { canViewTime } from './entryAccess.js';
 import { describeEntry } from './timeEntryResponses.js';
 
-export { timeEntrySummarySchema } from './timeEntrySchemas.js';
-
 // Longer than any shift with its early clock-in window.
 const NEARBY_MINUTES = 24 * 60;
+
+/** The columns of an entry, with `isLocked`: whether a locked pay period has paid it. */
+export const ENTRY_COLUMNS = {
+  ...getTableColumns(timeEntries),
+  isLocked: sql`exists (select from locked_entries where locked_entries.time_entry_id = time_entries.id)`,
+};
 
 const isOwnedByMember = eq(timeEntries.membershipId, sql.placeholder('membershipId'));
 
 const selectEntry = defineStatement('select_time_entry', (db) =>
   db
-    .select()
+    .select(ENTRY_COLUMNS)
     .from(timeEntries)
     .where(
       and(eq(timeEntries.id, sql.placeholder('entryId')), eq(timeEntries.orgId, sql.placeholder('orgId'))),
@@ -26,7 +30,7 @@ const selectEntry = defineStatement('select_time_entry', (db) =>
 
 const selectEntriesByDate = defineStatement('select_time_entries_by_date', (db) =>
   db
-    .select()
+    .select(ENTRY_COLUMNS)
     .from(timeEntries)
     .where(
       and(isOwnedByMember, between(timeEntries.date, sql.placeholder('fromDate'), sql.placeholder('toDate'))),
@@ -36,7 +40,7 @@ const selectEntriesByDate = defineStatement('select_time_entries_by_date', (db) 
 
 const selectNearbyEntries = defineStatement('select_nearby_time_entries', (db) =>
   db
-    .select()
+    .select(ENTRY_COLUMNS)
     .from(timeEntries)
     .where(
       and(

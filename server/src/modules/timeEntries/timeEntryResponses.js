@@ -1,6 +1,6 @@
 import { toLocalDateTime } from '../../lib/timeZones.js';
-import { canDecideTime } from './entryAccess.js';
-import { getFlagTitle, hasOverlap, needsReview } from './entryFlags.js';
+import { canApproveEntry } from './entryAccess.js';
+import { getFlagTitle, needsReview } from './entryFlags.js';
 import { countBreakMinutes, countWorkedMinutes } from './entryTimes.js';
 
 /** Converts `StoredTimes` to `entryTimesSchema`. */
@@ -46,8 +46,9 @@ export function describeEntry(actor, entry) {
     version,
     flags: entry.flags.map((code) => ({ code, title: getFlagTitle(code, entry) })),
     needsReview: needsReview(entry),
+    isLocked: entry.isLocked,
     isVoided: entry.voidedAt !== null,
     originalTimes: entry.originalTimes && describeTimes(entry.originalTimes, timezone),
-    canApprove: status === 'closed' && !hasOverlap(entry) && canDecideTime(actor, entry),
+    canApprove: canApproveEntry(actor, entry),
   };
 }

@@ -80,6 +80,7 @@ export const timeEntrySummarySchema = entryTimesSchema
     distanceM: z.int().nullable(),
     needsReview: z.boolean(),
     isVoided: z.boolean(),
+    isLocked: z.boolean(),
     originalTimes: entryTimesSchema.nullable(),
     version: z.int(),
     canApprove: z.boolean(),
@@ -106,7 +107,6 @@ export const timeEntrySchema = timeEntrySummarySchema
     overlappingEntry: timeEntrySummarySchema.nullable(),
     pendingAmendmentId: idSchema.nullable(),
     history: z.array(entryChangeSchema),
-    isLocked: z.boolean(),
     canCorrect: z.boolean(),
     canRequestAmendment: z.boolean(),
   })
