@@ -1,1 +1,49 @@
-export const createDevPushServices = () => ({});
+// A `PushService` with no vendor. server/dev/fakePushSender.js delivers its messages over a socket namespace.
+import { Platform } from 'react-native';
+import { io } from 'socket.io-client';
+import { showToast } from '../src/components';
+import { requestNotificationPermission } from '../src/services/notificationPermission';
+
+/** @returns {import('../src/services/pushService').PushService} */
+function createFakePushService(apiUrl) {
+  const pushToken = `fake-${Math.random().toString(36).slice(2)}`;
+  const socket = io(`${apiUrl}/fake-push`, {
+    transports: ['websocket'],
+    forceNew: true,
+    autoConnect: false,
+    auth: { pushToken },
+  });
+
+  return {
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
+    hasPermission: async () => true,
+
+    async register() {
+      // Shift reminders are real notifications on a phone, and depend on this prompt.
+      if (Platform.OS !== 'web') await requestNotificationPermission();
+      socket.connect();
+      return pushToken;
+    },
+
+    async unregister() {
+      socket.disconnect();
+    },
+
+    onMessage(handler) {
+      function presentMessage({ title, body, data }) {
+        handler({ data, isTapped: false });
+        showToast(`Push: ${title}\n${body}`, {
+          label: 'Open',
+          onPress: () => handler({ data, isTapped: true }),
+        });
+      }
+
+      socket.on('message', presentMessage);
+      return () => {
+        socket.off('message', presentMessage);
+      };
+    },
+  };
+}
+
+export const createDevPushServices = (apiUrl) => ({ push: createFakePushService(apiUrl) });

@@ -1,1 +1,40 @@
-export const fileService = {};
+import { Directory, File, Paths } from 'expo-file-system';
+import * as IntentLauncher from 'expo-intent-launcher';
+import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
+import { PDF_TYPE, pickFile } from './filePickers';
+
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+function deleteDownloads() {
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
+/** The viewer can still be reading after this resolves, so the file is deleted by the next call. */
+async function openPdf({ name, bytes }) {
+  deleteDownloads();
+  const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, name);
+  file.create({ intermediates: true });
+  file.write(bytes);
+
+  if (Platform.OS === 'android') {
+    await IntentLauncher.startActivityAsync('android.intent.action.VIEW', {
+      data: file.contentUri,
+      type: PDF_TYPE,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  } else {
+    // iOS offers its PDF viewers through the share sheet.
+    await Sharing.shareAsync(file.uri, { UTI: 'com.adobe.pdf' });
+  }
+}
+
+export const fileService = {
+  pickFile,
+  // React Native's `FormData` streams a `{ uri, name, type }` part from disk.
+  createUploadPart: async (file) => file,
+  openPdf,
+  deleteDownloads,
+};

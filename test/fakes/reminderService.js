@@ -1,1 +1,1 @@
-export const createFakeReminderService = () => ({});
+export const createFakeReminderService = () => ({ replaceReminders: jest.fn(async () => {}) });

@@ -1,1 +1,3 @@
-export const fileRoutes = [];
+import { PhotoScreen } from './PhotoScreen';
+
+export const fileRoutes = [{ name: 'Photo', path: 'photos/:id', component: PhotoScreen }];

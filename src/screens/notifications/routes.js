@@ -1,1 +1,7 @@
-export const notificationRoutes = [];
+import { InboxScreen } from './InboxScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+export const notificationRoutes = [
+  { name: 'Inbox', path: 'inbox', component: InboxScreen },
+  { name: 'NotificationSettings', path: 'notification-settings', component: NotificationSettingsScreen },
+];
