@@ -67,7 +67,8 @@ async function buildValidRequest(operation) {
   return { caller: team.owner, ...(await operation.buildRequest(team)) };
 }
 
-const hasInput = ({ parameters, requestBody }) => parameters || requestBody?.content['application/json'];
+const hasInput = ({ parameters, requestBody }) =>
+  parameters?.length > 0 || requestBody?.content['application/json'];
 
 it.each(OPERATION_CASES.filter(hasInput))(
   '$operationId returns no 500 for malformed input',

@@ -2,7 +2,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { branches } from '../../db/schema/organisations.js';
 import { defineStatement } from '../../db/statements.js';
-import { createNotFoundError } from '../../lib/errors.js';
+import { createForbiddenError, createNotFoundError } from '../../lib/errors.js';
 
 const selectBranches = defineStatement('select_branches', (db) =>
   db
@@ -29,4 +29,12 @@ export async function getBranch(context, actor, branchId) {
   const [branch] = await selectBranch(context, { branchId, orgId: actor.orgId });
   if (!branch) throw createNotFoundError('branch');
   return branch;
+}
+
+/** Resolves an optional branch filter. Without `branchId` it selects all the actor's branches. */
+export async function resolveBranchIds(context, actor, branchId) {
+  if (!branchId) return actor.accessibleBranchIds;
+  if (actor.accessibleBranchIds.includes(branchId)) return [branchId];
+  await getBranch(context, actor, branchId);
+  throw createForbiddenError("That isn't one of your branches.");
 }
