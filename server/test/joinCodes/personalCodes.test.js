@@ -1,0 +1,97 @@
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { memberships } from '../../src/db/schema/memberships.js';
+import { redeemJoinCode } from '../factories/joinCodes.js';
+import { createMember, createTeam } from '../factories/teams.js';
+import { createSignedInUser } from '../factories/users.js';
+import { setUpServer } from '../support/setUpServer.js';
+
+const server = await setUpServer();
+let team;
+let member;
+
+beforeEach(async () => {
+  team = await createTeam(server);
+  member = await createMember(team, { userId: null, linkedAt: null });
+});
+
+const postPersonalCode = () => team.manager.client.post(`/members/${member.id}/personal-code`);
+const updateMembership = ({ id }, values) =>
+  server.db.update(memberships).set(values).where(eq(memberships.id, id));
+
+describe('POST /members/:id/personal-code', () => {
+  it('returns the same code while it is active', async () => {
+    const { body: firstCode } = await postPersonalCode();
+
+    expect((await postPersonalCode()).body.code).toBe(firstCode.code);
+  });
+
+  it('replaces an expired code', async () => {
+    const { body: firstCode } = await postPersonalCode();
+    server.setCurrentTime(firstCode.expiresAt);
+
+    expect((await postPersonalCode()).body).toMatchObject({
+      status: 'active',
+      localExpiry: { date: '2027-01-26' },
+    });
+  });
+
+  it('returns 409 for a membership that once had a login', async () => {
+    await updateMembership(member, { linkedAt: member.createdAt });
+
+    expect(await postPersonalCode()).toMatchObject({ status: 409, body: { code: 'member_not_linkable' } });
+  });
+
+  it('returns 403 for a member who holds a flag that the caller lacks', async () => {
+    await updateMembership(member, { roleId: team.roles.owner.id });
+
+    expect((await postPersonalCode()).status).toBe(403);
+  });
+});
+
+describe('POST /join-codes/redeem', () => {
+  let user;
+  let personalCode;
+
+  beforeEach(async () => {
+    user = await createSignedInUser(server);
+    personalCode = (await postPersonalCode()).body;
+  });
+
+  it('links the login to the existing membership', async () => {
+    const response = await redeemJoinCode(user, personalCode);
+
+    expect(response.body.membership).toMatchObject({ id: member.id, name: member.name, status: 'active' });
+  });
+
+  it('links only one of two concurrent users', async () => {
+    const otherUser = await createSignedInUser(server);
+
+    const responses = await Promise.all(
+      [user, otherUser].map((caller) => redeemJoinCode(caller, personalCode)),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 404]);
+  });
+
+  it.each([
+    ['the code expires', () => server.setCurrentTime(personalCode.expiresAt)],
+    ['the code is revoked', () => team.manager.client.delete(`/members/${member.id}/personal-code`)],
+    ['the member is removed', () => updateMembership(member, { status: 'removed' })],
+    ["the member's role changes", () => updateMembership(member, { roleId: team.roles.owner.id })],
+    ['the issuer is removed', () => updateMembership(team.manager, { status: 'removed' })],
+  ])('returns 404 after %s', async (_description, applyChange) => {
+    await applyChange();
+
+    expect((await redeemJoinCode(user, personalCode)).status).toBe(404);
+  });
+
+  it('returns 409 for a removed member of the same organisation', async () => {
+    await updateMembership(team.staff, { status: 'removed' });
+
+    expect(await redeemJoinCode(team.staff, personalCode)).toMatchObject({
+      status: 409,
+      body: { code: 'membership_exists' },
+    });
+  });
+});
