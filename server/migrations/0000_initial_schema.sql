@@ -153,6 +153,23 @@ CREATE TABLE "files" (
 	CONSTRAINT "files_complete_attachment" CHECK ((kind is null) = (membership_id is null))
 );
 --> statement-breakpoint
+CREATE TABLE "join_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"branch_id" uuid,
+	"membership_id" uuid,
+	"role_id" uuid NOT NULL,
+	"auto_approve" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"creator_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "join_codes_code_unique" UNIQUE("code"),
+	CONSTRAINT "join_codes_unique_member" UNIQUE("membership_id"),
+	CONSTRAINT "join_codes_one_kind" CHECK (num_nonnulls(branch_id, membership_id) = 1),
+	CONSTRAINT "join_codes_personal_expiry" CHECK (membership_id is null or expires_at is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "leave_adjustments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -291,6 +308,13 @@ CREATE TABLE "roles" (
 	"name" text NOT NULL,
 	"permissions" text[] NOT NULL,
 	"preset" "role_preset"
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"issuer_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "patterns" (
@@ -538,6 +562,11 @@ ALTER TABLE "expenses" ADD CONSTRAINT "expenses_decider_id_memberships_id_fk" FO
 ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_memberships_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_creator_id_memberships_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_author_id_memberships_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -555,6 +584,8 @@ ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roles" ADD CONSTRAINT "roles_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_issuer_id_memberships_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patterns" ADD CONSTRAINT "patterns_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patterns" ADD CONSTRAINT "patterns_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locked_entries" ADD CONSTRAINT "locked_entries_time_entry_id_time_entries_id_fk" FOREIGN KEY ("time_entry_id") REFERENCES "public"."time_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -612,6 +643,7 @@ CREATE INDEX "expenses_by_organisation" ON "expenses" USING btree ("org_id","cre
 CREATE INDEX "expenses_by_pay_date" ON "expenses" USING btree ("org_id","pay_date");--> statement-breakpoint
 CREATE INDEX "expenses_pending" ON "expenses" USING btree ("org_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("uploader_id") WHERE kind is null;--> statement-breakpoint
+CREATE INDEX "join_codes_by_organisation" ON "join_codes" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "leave_adjustments_by_member" ON "leave_adjustments" USING btree ("membership_id","date");--> statement-breakpoint
 CREATE INDEX "leave_requests_by_member" ON "leave_requests" USING btree ("membership_id","end_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_pending" ON "leave_requests" USING btree ("org_id","start_date") WHERE status = 'pending';--> statement-breakpoint

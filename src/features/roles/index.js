@@ -1,0 +1,4 @@
+export { PermissionSwitches } from './components/PermissionSwitches';
+export { RoleForm } from './components/RoleForm';
+export { useRolesQuery } from './hooks/roleQueries';
+export { summarizePermissions } from './lib/permissionOptions';
