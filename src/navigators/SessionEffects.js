@@ -1,8 +1,10 @@
 // Background work that lasts as long as the membership, whichever screen is open.
 import { useClockQueueSync } from '../features/clock';
+import { useDownloadCleanup } from '../features/files';
 import { useJoinLink } from '../features/joinCodes';
 import { useLiveUpdates } from '../features/liveUpdates';
 import { usePushMessages, useShiftReminders } from '../features/notifications';
+import { useOfflineRota } from '../features/rota';
 
 function MembershipEffects() {
   useLiveUpdates();
@@ -12,12 +14,14 @@ function MembershipEffects() {
 
 function ActiveMembershipEffects() {
   useClockQueueSync();
-  useShiftReminders();
+  useOfflineRota();
+  useDownloadCleanup();
   return null;
 }
 
 export function SessionEffects({ stage }) {
   useJoinLink();
+  useShiftReminders();
   return (
     <>
       {['pending', 'active'].includes(stage) && <MembershipEffects />}

@@ -8,6 +8,7 @@ import { MANAGER_TAB_ROUTES, PENDING_TAB_ROUTES, PERSONAL_ROUTES, STAFF_TAB_ROUT
  * @property {import('react').ComponentType} component
  * @property {('signedOut' | 'noMembership' | 'pending' | 'active')[]} [stages] Default: only `active`.
  * @property {string[]} [anyPermission] The member needs at least one of these.
+ * @property {string[]} [allPermissions] The member needs all of these.
  */
 
 export const TABS_ROUTE_NAME = 'Tabs';
@@ -30,8 +31,11 @@ export function resolveRoutes(profile) {
   const stage = getStage(profile);
   const permissions = profile?.membership?.permissions ?? [];
   const isManager = permissions.length > 0;
-  const isAllowed = ({ stages = ['active'], anyPermission }) =>
-    stages.includes(stage) && (anyPermission?.some((permission) => permissions.includes(permission)) ?? true);
+  const hasPermission = (permission) => permissions.includes(permission);
+  const isAllowed = ({ stages = ['active'], anyPermission, allPermissions = [] }) =>
+    stages.includes(stage) &&
+    allPermissions.every(hasPermission) &&
+    (anyPermission?.some(hasPermission) ?? true);
 
   const memberTabRoutes = (isManager ? MANAGER_TAB_ROUTES : STAFF_TAB_ROUTES).filter(isAllowed);
   return {
