@@ -7,7 +7,7 @@ import {
 import { dateSchema, idSchema, instantSchema, noteSchema, timeSchema } from '../../lib/schemas.js';
 
 export const MAX_BREAK_COUNT = 20;
-const MAX_APPROVAL_COUNT = 1000;
+export const MAX_APPROVAL_COUNT = 1000;
 
 export const typedTimesSchema = z
   .object({
