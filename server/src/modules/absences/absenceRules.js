@@ -1,3 +1,5 @@
+import { createConflictError } from '../../lib/errors.js';
+import { getFirstName } from '../../lib/formatting.js';
 import { canViewMemberRecords } from '../../lib/permissions.js';
 import { doRangesOverlap, getShiftEndDate } from '../shifts/shiftTimes.js';
 
@@ -7,6 +9,22 @@ export const canViewSickness = (actor, member) => canViewMemberRecords(actor, 's
 /** Leave is masked too, because otherwise `away` would mean sickness. */
 export const getVisibleAbsenceKind = (actor, member, absence) =>
   canViewSickness(actor, member) ? absence.kind : 'away';
+
+export const canViewLeave = (actor, member) => canViewMemberRecords(actor, 'leave.approve', member);
+
+/**
+ * Whether a list of absences shows `absence` to `actor` at all. Someone who sees the member's leave would
+ * recognise any other absence as sickness, so for them it is left out instead of masked.
+ */
+export function canListAbsence(actor, member, absence) {
+  if (absence.kind === 'pending') return canViewLeave(actor, member);
+  return absence.kind === 'leave' || canViewSickness(actor, member) || !canViewLeave(actor, member);
+}
+
+export function requireActiveMember({ name, status }) {
+  if (status !== 'active')
+    throw createConflictError('member_inactive', `${getFirstName(name)} isn't on the team.`);
+}
 
 export const isAbsentOn = (absence, date) => absence.startDate <= date && (absence.endDate ?? date) >= date;
 

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../../lib/dates.js';
-import { sumDays, toHundredths } from './leaveDays.js';
+import { clipCharges, sumCharges, sumDays, toHundredths } from './leaveDays.js';
 
 const HALF_DAY_HUNDREDTHS = 50;
 
@@ -8,6 +8,16 @@ export function calculateBalance({ contractDays, adjustmentDays, approvedDays, p
   const allowanceDays = contractDays === null ? null : sumDays([contractDays, adjustmentDays]);
   const remainingDays = allowanceDays === null ? null : sumDays([allowanceDays, -approvedDays, -pendingDays]);
   return { contractDays, allowanceDays, approvedDays, pendingDays, remainingDays };
+}
+
+/** Returns what would remain in the year of `balance` if `addedCharges` replaced `removedCharges`. */
+export function projectBalance({ leaveYear, remainingDays }, addedCharges, removedCharges) {
+  if (remainingDays === null) return { leaveYear, remainingDays };
+  const sumYearCharges = (charges) => sumCharges(clipCharges(charges, leaveYear));
+  return {
+    leaveYear,
+    remainingDays: sumDays([remainingDays, sumYearCharges(removedCharges), -sumYearCharges(addedCharges)]),
+  };
 }
 
 /**

@@ -20,7 +20,7 @@ export const sumDays = (dayCounts) => sumBy(dayCounts, toHundredths) / 100;
 export const sumCharges = (charges) => sumDays(charges.map(({ chargedDays }) => chargedDays));
 
 /** Returns the fraction of `date` that `range` takes, given that it includes the date. */
-export const getDayFraction = (range, date) => (getAbsentPart(range, date) === 'day' ? 1 : 0.5);
+const getDayFraction = (range, date) => (getAbsentPart(range, date) === 'day' ? 1 : 0.5);
 
 /**
  * Lists every date of `range` with the days that it is charged.
@@ -37,4 +37,14 @@ export function calculateCharges(range, contractVersions, holidayRegion) {
       (!bankHoliday || getWorkingPattern(contractVersions, date).worksBankHolidays);
     return { date, chargedDays: isCounted ? getDayFraction(range, date) : 0, bankHoliday };
   });
+}
+
+/** Returns the part of `charges` that lies in `range`. No date is recounted against the current contract. */
+export function clipCharges(charges, range) {
+  return charges
+    .filter(({ date }) => date >= range.startDate && date <= range.endDate)
+    .map(({ date, chargedDays }) => ({
+      date,
+      chargedDays: Math.min(chargedDays, getDayFraction(range, date)),
+    }));
 }

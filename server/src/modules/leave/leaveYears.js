@@ -6,3 +6,18 @@ export function getLeaveYear({ leaveYearStartMonth }, date) {
   const startDate = anniversary <= date ? anniversary : addMonths(anniversary, -12);
   return { startDate, endDate: addDays(addMonths(startDate, 12), -1) };
 }
+
+/** Lists the leave years that an inclusive date range touches. */
+export function listLeaveYears(organisation, { startDate, endDate }) {
+  const leaveYears = [getLeaveYear(organisation, startDate)];
+  while (leaveYears.at(-1).endDate < endDate) {
+    leaveYears.push(getLeaveYear(organisation, addDays(leaveYears.at(-1).endDate, 1)));
+  }
+  return leaveYears;
+}
+
+/** `2027`, or `2026/27` for a leave year that does not start in January. */
+export function formatLeaveYear({ startDate, endDate }) {
+  const startYear = startDate.slice(0, 4);
+  return endDate.startsWith(startYear) ? startYear : `${startYear}/${endDate.slice(2, 4)}`;
+}

@@ -1,0 +1,56 @@
+import { groupBy } from '../../lib/collections.js';
+import { addDays, addMonths, listDates } from '../../lib/dates.js';
+import { listBankHolidays } from '../bankHolidays/bankHolidays.js';
+import { resolveBranchIds } from '../branches/branchLookup.js';
+import { canViewLeave, describeAbsentDates, getAbsentPart, isAbsentOn } from './absenceRules.js';
+import { listAbsentMembers } from './branchAbsences.js';
+
+function listMemberItems(actor, dates, { member, absences }) {
+  const isPending = (absence) => absence.kind === 'pending';
+  // `canListAbsence` leaves a viewer of leave nothing to mask.
+  const revealLeave = (item) =>
+    item.kind === 'away' && canViewLeave(actor, member) ? { ...item, kind: 'leave' } : item;
+  const confirmedItems = describeAbsentDates(
+    actor,
+    dates,
+    member,
+    absences.filter((absence) => !isPending(absence)),
+  ).map(revealLeave);
+  const pendingItems = absences
+    .filter(isPending)
+    .flatMap((absence) =>
+      dates
+        .filter((date) => isAbsentOn(absence, date))
+        .map((date) => ({ date, kind: 'pending', part: getAbsentPart(absence, date) })),
+    );
+  return [...confirmedItems, ...pendingItems].map((item) => ({
+    ...item,
+    membershipId: member.id,
+    name: member.name,
+  }));
+}
+
+/** Lists each date of the month that contains `date`, with who is absent. */
+export async function getAbsenceCalendar(context, actor, { branchId, date: monthDate }) {
+  const branchIds = await resolveBranchIds(context, actor, branchId);
+  const fromDate = `${monthDate.slice(0, 7)}-01`;
+  const toDate = addDays(addMonths(fromDate, 1), -1);
+  const dates = listDates(fromDate, toDate);
+  const bankHolidays = listBankHolidays(actor.organisation.holidayRegion, fromDate, toDate);
+  const absentMembers = await listAbsentMembers(context, actor, { branchIds, fromDate, toDate });
+  const itemsByDate = groupBy(
+    absentMembers.flatMap((absentMember) => listMemberItems(actor, dates, absentMember)),
+    (item) => item.date,
+  );
+
+  return dates.map((date) => ({
+    date,
+    bankHoliday: bankHolidays.find((holiday) => holiday.date === date)?.title ?? null,
+    absences: (itemsByDate.get(date) ?? []).map(({ membershipId, name, kind, part }) => ({
+      membershipId,
+      name,
+      kind,
+      part,
+    })),
+  }));
+}

@@ -1,0 +1,124 @@
+// Writes that keep a request, its charges and the rota consistent. The caller holds the membership lock.
+import { and, eq, inArray } from 'drizzle-orm';
+import { leaveCharges, leaveRequests } from '../../db/schema/leave.js';
+import { addDays } from '../../lib/dates.js';
+import { notifyRotaEditors } from '../absences/absenceNotifications.js';
+import { isShiftDuringAbsence } from '../absences/absenceRules.js';
+import { broadcastToManagers, broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
+import { requireUnlockedDates } from '../payroll/periodLocks.js';
+import { openMemberShifts } from '../shifts/openMemberShifts.js';
+import { clipCharges, sumCharges } from './leaveDays.js';
+import { listStoredCharges } from './leaveLookup.js';
+import { getCurrentRange } from './leaveRules.js';
+import { UNDECIDED_STATUSES } from './leaveStatuses.js';
+import { countRange } from './rangeChecks.js';
+
+const NO_PROPOSAL = {
+  proposedStart: null,
+  proposedEnd: null,
+  proposedHalfStart: false,
+  proposedHalfEnd: false,
+  proposedDays: null,
+};
+
+async function insertCharges(tx, leaveRequestId, charges) {
+  const rows = charges
+    .filter(({ chargedDays }) => chargedDays > 0)
+    .map(({ date, chargedDays }) => ({ leaveRequestId, date, chargedDays }));
+  if (rows.length > 0) await tx.db.insert(leaveCharges).values(rows);
+}
+
+export async function insertLeaveRequest(tx, member, values, charges) {
+  const [request] = await tx.db
+    .insert(leaveRequests)
+    .values({
+      ...values,
+      orgId: member.orgId,
+      membershipId: member.id,
+      days: sumCharges(charges),
+      createdAt: tx.getCurrentTime(),
+    })
+    .returning();
+  await insertCharges(tx, request.id, charges);
+  broadcastToManagers(tx, request.orgId, ['absences'], [request.membershipId]);
+  return request;
+}
+
+/** With `charges`, also replaces the stored charges. */
+export async function updateLeaveRequest(tx, { id }, values, charges) {
+  const [request] = await tx.db.update(leaveRequests).set(values).where(eq(leaveRequests.id, id)).returning();
+  if (charges) {
+    await tx.db.delete(leaveCharges).where(eq(leaveCharges.leaveRequestId, id));
+    await insertCharges(tx, id, charges);
+  }
+  broadcastToManagers(tx, request.orgId, ['absences'], [request.membershipId]);
+  return request;
+}
+
+/** Recounts and approves the current range of `request`, and opens the shifts that it overlaps. */
+export async function approveLeave(tx, actor, member, request, deciderId) {
+  const range = getCurrentRange(request);
+  await requireUnlockedDates(tx, actor.orgId, range.startDate, range.endDate);
+  const charges = await countRange(tx, actor.organisation, member.id, range);
+  const approvedRequest = await updateLeaveRequest(
+    tx,
+    request,
+    { ...range, ...NO_PROPOSAL, status: 'approved', days: sumCharges(charges), reason: '', deciderId },
+    charges,
+  );
+
+  await openMemberShifts(tx, member, {
+    // A night shift from the previous date can run into the leave.
+    fromDate: addDays(range.startDate, -1),
+    isAffected: (shift) => isShiftDuringAbsence(shift, range),
+  });
+  await notifyRotaEditors(tx, actor, member, range.startDate);
+  broadcastToOrganisation(tx, actor.orgId, ['absences']);
+  return approvedRequest;
+}
+
+/**
+ * Reduces approved leave to `keptRanges`, keeping their stored charges. No range cancels the request, and a
+ * second range becomes a request of its own, stored as if `actor` had recorded it.
+ */
+export async function reduceApprovedLeave(tx, actor, member, request, keptRanges) {
+  const storedCharges = await listStoredCharges(tx, [request.id]);
+  const [firstRange, secondRange] = keptRanges;
+  const [firstCharges = [], secondCharges = []] = keptRanges.map((range) =>
+    clipCharges(storedCharges, range),
+  );
+
+  const keptDaysByDate = new Map(
+    [...firstCharges, ...secondCharges].map(({ date, chargedDays }) => [date, chargedDays]),
+  );
+  const changedCharges = storedCharges.filter(
+    ({ date, chargedDays }) => keptDaysByDate.get(date) !== chargedDays,
+  );
+  if (changedCharges.length > 0) {
+    await requireUnlockedDates(tx, actor.orgId, changedCharges[0].date, changedCharges.at(-1).date);
+  }
+
+  broadcastToOrganisation(tx, actor.orgId, ['absences']);
+  if (secondRange) {
+    const values = { ...secondRange, type: request.type, status: 'approved', deciderId: actor.membershipId };
+    await insertLeaveRequest(tx, member, values, secondCharges);
+  }
+  return firstRange
+    ? updateLeaveRequest(tx, request, { ...firstRange, days: sumCharges(firstCharges) }, firstCharges)
+    : updateLeaveRequest(tx, request, { status: 'cancelled' });
+}
+
+/** Call after a contract changes. Approved leave keeps the charges stored on approval. */
+export async function recountUndecidedLeave(tx, organisation, membershipId) {
+  const requests = await tx.db
+    .select()
+    .from(leaveRequests)
+    .where(
+      and(eq(leaveRequests.membershipId, membershipId), inArray(leaveRequests.status, UNDECIDED_STATUSES)),
+    );
+  for (const request of requests) {
+    const charges = await countRange(tx, organisation, membershipId, getCurrentRange(request));
+    const daysField = request.status === 'proposed' ? 'proposedDays' : 'days';
+    await updateLeaveRequest(tx, request, { [daysField]: sumCharges(charges) }, charges);
+  }
+}
