@@ -7,7 +7,7 @@ export function FormIntro({ title, message }) {
   return (
     <HeroCard style={styles.hero}>
       <View style={styles.texts}>
-        <AppText variant="title" color="onHero">
+        <AppText variant="title" role="heading" color="onHero">
           {title}
         </AppText>
         <AppText color="onHero">{message}</AppText>

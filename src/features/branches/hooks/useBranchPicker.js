@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { OptionSheet } from '../../../components';
 import { useProfile } from '../../session';
+import { useBranchOptions } from './useBranchOptions';
 
 const ALL_BRANCHES_OPTION = { value: null, label: 'All branches' };
 
@@ -17,7 +18,7 @@ export function useBranchPicker({ allowsAll = false } = {}) {
   const { params } = useRoute();
   const [isOpen, setIsOpen] = useState(false);
 
-  const branchOptions = branches.map(({ id, name }) => ({ value: id, label: name }));
+  const branchOptions = useBranchOptions();
   const options = allowsAll ? [ALL_BRANCHES_OPTION, ...branchOptions] : branchOptions;
   const selectedOption = options.find(({ value }) => value === params?.branchId) ?? options[0];
   const hasChoice = branches.length > 1;
