@@ -3,9 +3,12 @@ import { readConfig } from '../src/config.js';
 import { createContext } from '../src/context.js';
 import { runMigrations } from '../src/db/migrations.js';
 import { organisations } from '../src/db/schema/organisations.js';
+import { startJobRunner } from '../src/jobs/jobRunner.js';
+import { SCHEDULED_JOBS } from '../src/jobs/scheduledJobs.js';
 import { createLogger } from '../src/lib/logger.js';
 import { startServer } from '../src/server.js';
 import { DEVELOPMENT_DATABASE_URL, ensureDatabase } from './databases.js';
+import { createFakePushSender } from './fakePushSender.js';
 import { seedDemoData } from './seed/index.js';
 import { TEST_LOGINS } from './testLogins.js';
 
@@ -33,6 +36,9 @@ await runMigrations(context.pool, logger);
 if ((await context.db.$count(organisations)) === 0) await seedDemoData(context);
 
 const { port } = await startServer(context);
+context.pushSender = createFakePushSender(context.socketServer);
+startJobRunner(context, SCHEDULED_JOBS);
+
 console.log(`API listening on http://localhost:${port}\nTest logins (password: ${TEST_LOGINS.password})`);
 for (const { email, description } of Object.values(TEST_LOGINS.accounts)) {
   console.log(`  ${email.padEnd(30)} ${description}`);

@@ -1,18 +1,23 @@
 import { notifications } from '../../db/schema/notifications.js';
 import { broadcastToMembers } from '../liveUpdates/broadcasts.js';
+import { enqueuePushDeliveries } from './pushDelivery.js';
 
 /**
- * Adds each message to its recipient's inbox, in the transaction of the change that it reports.
+ * Adds each message to its recipient's inbox and enqueues its push, in the transaction of the change that it
+ * reports. `title` and `body` appear on a lock screen, so they must not mention sickness.
  *
  * @param {{ membershipId: string, kind: string, title: string, body: string, path: string }[]} messages
  */
 export async function notifyMembers(tx, messages) {
   if (messages.length === 0) return;
   const createdAt = tx.getCurrentTime();
-  await tx.db.insert(notifications).values(messages.map((message) => ({ ...message, createdAt })));
-  broadcastToMembers(
-    tx,
-    messages.map((message) => message.membershipId),
-    ['notifications'],
-  );
+  const rows = await tx.db
+    .insert(notifications)
+    .values(messages.map((message) => ({ ...message, createdAt })))
+    .returning({ id: notifications.id });
+  const notificationIds = rows.map(({ id }) => id);
+  const recipientIds = messages.map((message) => message.membershipId);
+
+  await enqueuePushDeliveries(tx, notificationIds);
+  broadcastToMembers(tx, recipientIds, ['notifications']);
 }

@@ -1,0 +1,32 @@
+import { formatDate, getFirstName } from '../../lib/formatting.js';
+
+/** `£18.40` */
+export const formatAmount = ({ amount, currency }) =>
+  amount.toLocaleString('en-GB', { style: 'currency', currency });
+
+/** `Travel` */
+export const formatCategory = ({ category }) => `${category[0].toUpperCase()}${category.slice(1)}`;
+
+export const getExpensePath = (expense) => `/expenses/${expense.id}`;
+
+const formatSummary = (expense) => `${formatCategory(expense)}, ${formatDate(expense.date)}.`;
+
+export function buildSubmissionMessage(expense, approverId) {
+  return {
+    membershipId: approverId,
+    kind: 'expense',
+    title: `${expense.memberName} claimed ${formatAmount(expense)}`,
+    body: formatSummary(expense),
+    path: getExpensePath(expense),
+  };
+}
+
+export function buildDecisionMessage(expense) {
+  return {
+    membershipId: expense.membershipId,
+    kind: 'expense',
+    title: `${getFirstName(expense.deciderName)} ${expense.status} your ${formatAmount(expense)} expense`,
+    body: expense.reason ?? formatSummary(expense),
+    path: getExpensePath(expense),
+  };
+}
