@@ -40,7 +40,7 @@ async function publishShift(tx, shift, branch) {
   const [previousShift] = await tx.db.select().from(publishedShifts).where(eq(publishedShifts.id, shift.id));
   await upsertShifts(tx, shifts, [{ ...shift, version: shift.version + 1 }]);
   await upsertShifts(tx, publishedShifts, [shift]);
-  await deleteShiftOffers(tx, [shift.id]);
+  await deleteShiftOffers(tx, shift.id);
 
   if (previousShift?.membershipId && previousShift.membershipId !== shift.membershipId) {
     await notifyMembers(tx, [buildReleasedMessage(previousShift, branch)]);

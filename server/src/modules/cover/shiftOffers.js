@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { shiftOffers } from '../../db/schema/cover.js';
 
 export async function listOfferRecipientIds(context, shiftId) {
@@ -6,6 +6,6 @@ export async function listOfferRecipientIds(context, shiftId) {
   return offers.map((offer) => offer.membershipId);
 }
 
-export function deleteShiftOffers(tx, shiftIds) {
-  return tx.db.delete(shiftOffers).where(inArray(shiftOffers.shiftId, shiftIds));
+export function deleteShiftOffers(tx, shiftId) {
+  return tx.db.delete(shiftOffers).where(eq(shiftOffers.shiftId, shiftId));
 }

@@ -1,16 +1,17 @@
-import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isAfterCursor, selectPage } from '../../db/pagination.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { swapRequests } from '../../db/schema/swaps.js';
 import { defineStatement } from '../../db/statements.js';
 import { createNotFoundError } from '../../lib/errors.js';
+import { PENDING_STATUSES } from './swapRules.js';
 
 const { fromShift, fromShiftId, fromMembershipId, toShift, toShiftId, toMembershipId } = swapRequests;
 const requesters = alias(memberships, 'requesters');
 const colleagues = alias(memberships, 'colleagues');
 
-export const hasPendingStatus = sql`${swapRequests.status} in ('offered', 'awaiting_manager')`;
+export const hasPendingStatus = inArray(swapRequests.status, PENDING_STATUSES);
 
 export const hasParticipant = (membershipId) =>
   or(eq(fromMembershipId, membershipId), eq(toMembershipId, membershipId));

@@ -1,5 +1,11 @@
 import { canDecideForMember, hasBranchPermission } from '../../lib/permissions.js';
 
+export const PENDING_STATUSES = ['offered', 'awaiting_manager'];
+
+export const isExpired = (swap) => PENDING_STATUSES.includes(swap.status) && !swap.isActive;
+
+export const needsApproval = (swap) => swap.approvalBranchIds.length > 0;
+
 export function getSwapKind({ fromShift, toShift, toMembershipId }) {
   if (toMembershipId) return toShift ? 'exchange' : 'giveAway';
   return fromShift ? 'openExchange' : 'claim';
@@ -9,19 +15,32 @@ export const listSwapShifts = (swap) => [swap.fromShift, swap.toShift].filter(Bo
 
 export const listSwapBranchIds = (swap) => listSwapShifts(swap).map((shift) => shift.branchId);
 
+/** `swap` holds its current shifts, because a snapshot has no `swapNeedsApproval`. */
+export const listApprovalBranchIds = (swap) =>
+  listSwapShifts(swap)
+    .filter((shift) => shift.swapNeedsApproval)
+    .map((shift) => shift.branchId);
+
 export const listParticipantIds = (swap) => [swap.fromMembershipId, swap.toMembershipId].filter(Boolean);
 
 export const involvesShift = (swap, shiftId) => listSwapShifts(swap).some(({ id }) => id === shiftId);
 
+/** The first valid claim of an open shift wins, also while it awaits approval. */
+export const isUnclaimed = (shift, activeSwaps) =>
+  shift.membershipId === null && !activeSwaps.some((swap) => involvesShift(swap, shift.id));
+
 /** Pairs each shift with its assignee after the swap. `membershipId` is null for a shift that becomes open. */
 export function listReassignments(swap) {
   return [
-    { shift: swap.toShift, membershipId: swap.fromMembershipId },
-    { shift: swap.fromShift, membershipId: swap.toMembershipId },
+    { shift: swap.toShift, membershipId: swap.fromMembershipId, releasedShiftId: swap.fromShift?.id },
+    { shift: swap.fromShift, membershipId: swap.toMembershipId, releasedShiftId: swap.toShift?.id },
   ].filter(({ shift }) => shift);
 }
 
 export const isParticipant = (actor, swap) => listParticipantIds(swap).includes(actor.membershipId);
+
+export const listOtherParticipantIds = (actor, swap) =>
+  listParticipantIds(swap).filter((id) => id !== actor.membershipId);
 
 export const isSwapManager = (actor, swap) =>
   hasBranchPermission(actor, 'rota.edit', listSwapBranchIds(swap));
