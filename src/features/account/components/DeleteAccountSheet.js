@@ -1,0 +1,33 @@
+import { useForm } from 'react-hook-form';
+import { AppText, FormSheet, PasswordField, showToast } from '../../../components';
+import { useDeleteAccountMutation } from '../hooks/accountMutations';
+
+export function DeleteAccountSheet({ onClose }) {
+  const form = useForm({ defaultValues: { currentPassword: '' } });
+  const deleteMutation = useDeleteAccountMutation();
+
+  async function deleteAccount(values) {
+    await deleteMutation.mutateAsync(values);
+    showToast('Your account has been deleted');
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title="Delete your account?"
+      subtitle="This can't be undone"
+      submitLabel="Delete my account"
+      submitVariant="danger"
+      onSubmit={deleteAccount}
+      onClose={onClose}
+    >
+      <AppText color="textMuted">
+        You'll leave every organisation. Your password, email address and phone number will be erased.
+      </AppText>
+      <AppText color="textMuted">
+        Your employers keep your name and work records, such as hours, leave and documents, for payroll.
+      </AppText>
+      <PasswordField control={form.control} name="currentPassword" />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { Screen, SectionHeader, TopBar } from '../../components';
+import { AddOrganisationRows, LeaveOrganisationControl, MembershipList } from '../../features/organisations';
+
+export function OrganisationsScreen() {
+  return (
+    <Screen
+      isRefreshable
+      topBar={<TopBar title="Your organisations" />}
+      footer={<LeaveOrganisationControl />}
+    >
+      <MembershipList />
+      <SectionHeader title="Add another" />
+      <AddOrganisationRows />
+    </Screen>
+  );
+}

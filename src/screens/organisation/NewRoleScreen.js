@@ -1,0 +1,5 @@
+import { RoleForm } from '../../features/roles';
+
+export function NewRoleScreen({ navigation }) {
+  return <RoleForm onDone={() => navigation.goBack()} />;
+}
