@@ -19,6 +19,7 @@ test('first run', async ({ demo, server, openDevice }) => {
   await saveScreenshot(page, 'start-time-zones');
   await page.getByTestId('London (Europe)').click();
   await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
 
   await pressButton(page, /^Join with a code/);
   await fillField(page, 'Join code', 'k7qm');
