@@ -2,7 +2,7 @@
 import { groupBy } from '../../lib/collections.js';
 import { addDays, listDates } from '../../lib/dates.js';
 import { hasBranchPermission } from '../../lib/permissions.js';
-import { getVisibleAbsenceKind, isAbsentOn, isAssigneeAway } from '../absences/absenceRules.js';
+import { describeAbsentDates, isAssigneeAway } from '../absences/absenceRules.js';
 import { calculatePlannedHours, removeDuplicateCopies } from '../assignments/plannedHours.js';
 import { listBankHolidays } from '../bankHolidays/bankHolidays.js';
 import { getWeeklyThresholdMinutes } from '../contracts/contractTerms.js';
@@ -17,22 +17,6 @@ function describeDays(actor, dates, { branch, shifts, absences }) {
     bankHoliday: bankHolidays.find((holiday) => holiday.date === date)?.title ?? null,
     ...calculateCoverage({ date, minCover: branch.minCover, shifts, absences }),
   }));
-}
-
-function getAbsentPart(absence, date) {
-  if (absence.halfStart && date === absence.startDate) return 'afternoon';
-  return absence.halfEnd && date === absence.endDate ? 'morning' : 'day';
-}
-
-function describeAbsences(actor, dates, member, absences) {
-  return dates.flatMap((date) => {
-    const dayAbsences = absences.filter((absence) => isAbsentOn(absence, date));
-    if (dayAbsences.length === 0) return [];
-    // One item for each date: a second one during leave would disclose sickness.
-    const absence = dayAbsences.find(({ kind }) => kind === 'sickness') ?? dayAbsences[0];
-    const part = dayAbsences.length > 1 ? 'day' : getAbsentPart(absence, date);
-    return [{ date, kind: getVisibleAbsenceKind(actor, member, absence), part }];
-  });
 }
 
 function describeMembers(actor, dates, week) {
@@ -55,7 +39,7 @@ function describeMembers(actor, dates, week) {
       roleLabel: member.roleLabels[0] ?? '',
       isAssignable: member.status === 'active' && hasBranchPermission(actor, 'rota.edit', member.branchIds),
       hours: canViewHours ? hours : null,
-      absences: describeAbsences(actor, dates, member, absencesByMember.get(member.id) ?? []),
+      absences: describeAbsentDates(actor, dates, member, absencesByMember.get(member.id) ?? []),
       otherBranchShifts: canViewHours
         ? otherBranchShifts.map(({ id, date, startTime, endTime, branchName }) => ({
             id,

@@ -4,9 +4,7 @@ import { createPersistedQueryOptions } from '../../../api/queryPersistence';
 import { addDays, getWeekStart } from '../../../lib/dates';
 import { useHasPermission, useProfile, useToday } from '../../session';
 import { fetchRotaWeek } from '../api/rotaRequests';
-import { rotaKeys } from '../lib/rotaKeys';
-
-const TOPICS = ['rota', 'organisation', 'members', 'absences', 'time'];
+import { ROTA_TOPICS, rotaKeys } from '../lib/rotaKeys';
 
 // Android cannot read a stored value over 2 MB. A week of 50 staff is about 110 kB, and 6 weeks are stored.
 const MAX_PERSISTED_BRANCH_COUNT = 3;
@@ -31,8 +29,8 @@ function buildQueryOptions(week, persistedWeeks) {
     queryKey: rotaKeys.week(week),
     queryFn: () => fetchRotaWeek(week),
     ...(includesWeek(persistedWeeks, week)
-      ? createPersistedQueryOptions(TOPICS)
-      : { meta: { topics: TOPICS } }),
+      ? createPersistedQueryOptions(ROTA_TOPICS)
+      : { meta: { topics: ROTA_TOPICS } }),
   };
 }
 

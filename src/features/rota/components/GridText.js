@@ -1,0 +1,9 @@
+import { AppText } from '../../../components';
+import { GRID_MAX_FONT_SCALE } from '../lib/gridLayout';
+
+/** One line of text that fits a column of the grid. */
+export function GridText({ variant = 'small', ...textProps }) {
+  return (
+    <AppText variant={variant} numberOfLines={1} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE} {...textProps} />
+  );
+}

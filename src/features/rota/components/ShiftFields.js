@@ -1,0 +1,63 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Columns, SelectField, TextField, TimeField } from '../../../components';
+import { useShiftSuggestionsQuery } from '../hooks/shiftQueries';
+import { RecentTimes } from './RecentTimes';
+import { RoleLabelField } from './RoleLabelField';
+
+const OPEN_SHIFT_ROW = { id: null, name: 'Open shift', isAssignable: true };
+
+/** The fields that a shift and a pattern item share. `form` holds the result of `toShiftFormValues`. */
+export function ShiftFields({ form, branchId, members, dayOptions, isNew, canReassign = true }) {
+  const { control } = form;
+  const suggestionsQuery = useShiftSuggestionsQuery(branchId);
+  const membershipId = useWatch({ control, name: 'membershipId' });
+
+  const staffOptions = [OPEN_SHIFT_ROW, ...members]
+    .filter(
+      ({ id, isAssignable }) =>
+        (canReassign && isAssignable) || id === form.formState.defaultValues.membershipId,
+    )
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const roleLabels = new Set([
+    ...(suggestionsQuery.data?.labels ?? []),
+    ...members.map(({ roleLabel }) => roleLabel),
+  ]);
+  const assignee = members.find(({ id }) => id === membershipId);
+
+  return (
+    <>
+      <View style={styles.assignment}>
+        <View style={styles.staff}>
+          <SelectField control={control} name="membershipId" label="Staff" options={staffOptions} />
+        </View>
+        <View style={styles.day}>
+          <SelectField control={control} name="weekday" label="Day" options={dayOptions} />
+        </View>
+      </View>
+      <RecentTimes form={form} suggestionsQuery={suggestionsQuery} />
+      <Columns>
+        <TimeField control={control} name="startTime" label="Start" />
+        <TimeField control={control} name="endTime" label="End" />
+        <TextField
+          control={control}
+          name="breakMin"
+          label="Break (min)"
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      </Columns>
+      <RoleLabelField
+        form={form}
+        labels={[...roleLabels].filter(Boolean)}
+        defaultLabel={isNew ? assignee?.roleLabel : undefined}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  assignment: { flexDirection: 'row', gap: 10 },
+  staff: { flex: 4, minWidth: 0 },
+  day: { flex: 3, minWidth: 0 },
+});

@@ -1,0 +1,27 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { deleteShift, fetchShiftPreview, fetchShiftSuggestions, saveShift } from '../api/shiftRequests';
+import { ROTA_TOPICS, rotaKeys } from '../lib/rotaKeys';
+import { useRotaMutation } from './useRotaMutation';
+
+export function useShiftSuggestionsQuery(branchId) {
+  return useQuery({
+    queryKey: rotaKeys.shiftSuggestions(branchId),
+    queryFn: () => fetchShiftSuggestions(branchId),
+    meta: { topics: ['rota'] },
+  });
+}
+
+export function useShiftPreviewQuery(shift, { isEnabled = true } = {}) {
+  return useQuery({
+    queryKey: rotaKeys.shiftPreview(shift),
+    queryFn: () => fetchShiftPreview(shift),
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { topics: [...ROTA_TOPICS, 'availability'] },
+  });
+}
+
+export const useSaveShiftMutation = () => useRotaMutation(saveShift);
+
+export const useDeleteShiftMutation = () => useRotaMutation(deleteShift);
