@@ -1,1 +1,7 @@
-export function useClockQueueSync() {}
+export { ClockButtons } from './components/ClockButtons';
+export { ClockCard } from './components/ClockCard';
+export { FailedEntries } from './components/FailedEntries';
+export { ConnectionBanner, UnsentEventsBanner } from './components/QueueBanners';
+export { TodayTimeline } from './components/TodayTimeline';
+export { useClockQueueSync, useFailedEntries, useFlushClockQueue } from './hooks/queueHooks';
+export { useClock, useClockStatus } from './hooks/useClock';

@@ -103,7 +103,7 @@ export const timeEntrySchema = timeEntrySummarySchema
   .extend({
     memberName: z.string(),
     branchName: z.string(),
-    shift: z.object({ startTime: timeSchema, endTime: timeSchema }).nullable(),
+    shift: z.object({ start: instantSchema, startTime: timeSchema, endTime: timeSchema }).nullable(),
     overlappingEntry: timeEntrySummarySchema.nullable(),
     pendingAmendmentId: idSchema.nullable(),
     history: z.array(entryChangeSchema),

@@ -22,7 +22,11 @@ async function getRelatedValues(context, entryId) {
     .select({
       memberName: memberships.name,
       branchName: branches.name,
-      shift: { startTime: publishedShifts.startTime, endTime: publishedShifts.endTime },
+      shift: {
+        start: publishedShifts.start,
+        startTime: publishedShifts.startTime,
+        endTime: publishedShifts.endTime,
+      },
       pendingAmendmentId: amendments.id,
     })
     .from(timeEntries)

@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+import { selectIsClockQueueRestored } from '../../../store/clockQueueSlice';
+import { useCurrentTime, useProfile } from '../../session';
+import { createClockStateQueryOptions, EMPTY_CLOCK_STATE } from '../lib/clockStateCache';
+import { projectEntries } from '../lib/projectEntries';
+import { summarizeClock } from '../lib/summarizeClock';
+import { useQueuedEvents } from './queueHooks';
+
+/** The server's clock state with the unsent taps applied, as of the current minute. */
+export function useClock() {
+  const { branches, organisation } = useProfile();
+  const { utcOffsets } = organisation;
+  const currentTime = useCurrentTime();
+  const { membershipId, waitingEvents, isDelayed } = useQueuedEvents();
+  const query = useQuery(createClockStateQueryOptions(membershipId));
+  const isRestored = useSelector(selectIsClockQueueRestored);
+
+  const state = query.data ?? EMPTY_CLOCK_STATE;
+  const entries = projectEntries(state.entries, waitingEvents, {
+    utcOffsets,
+    note: isDelayed ? 'Waiting to send' : 'Sending…',
+  });
+  return {
+    ...summarizeClock({ entries, shifts: state.shifts }, { ...currentTime, utcOffsets }),
+    query,
+    // Only the first request blocks the buttons; after it has failed they work without the state.
+    isLoading: !isRestored || (query.isPending && !query.isFetched),
+    // A shift can be at a branch that is not one of the member's own.
+    findBranch: (branchId) => [...branches, ...state.branches].find(({ id }) => id === branchId),
+  };
+}
+
+/** `clockInTime` is the local `HH:mm` of the open entry, or null. */
+export function useClockStatus() {
+  const { status, workedMinutes, openEntry } = useClock();
+  const waitingCount = useQueuedEvents().waitingEvents.length;
+  return { status, workedMinutes, clockInTime: openEntry?.startTime ?? null, waitingCount };
+}

@@ -1,0 +1,124 @@
+import { onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { ApiError } from '../../../api/ApiError';
+import { invalidateTopics } from '../../../api/queryClient';
+import { showErrorToast } from '../../../components';
+import {
+  removeClockEvents,
+  restoreClockEvents,
+  selectClockEvents,
+  setClockEvents,
+} from '../../../store/clockQueueSlice';
+import { sendClockEvent } from '../api/clockRequests';
+import { setCachedEntry } from './clockStateCache';
+import { deleteStoredEvents, readStoredEvents, writeStoredEvents } from './eventStorage';
+
+// These concern the session or the moment, not the event, which can succeed later.
+const TEMPORARY_ERROR_CODES = [
+  'unauthenticated',
+  'membership_inactive',
+  'membership_changed',
+  'concurrent_change',
+];
+
+const isRefusal = (error) =>
+  error instanceof ApiError &&
+  !error.isRetryable &&
+  error.status !== 429 &&
+  !TEMPORARY_ERROR_CODES.includes(error.code);
+
+function reportStorageFailure() {
+  showErrorToast("This phone couldn't save that. Keep Rotaloom open until it has been sent.");
+}
+
+/** Keeps the events in `store` and in the phone's storage identical, and sends them. Starts restoring at once. */
+export function createClockQueue(store, queryClient) {
+  const restoration = readStoredEvents()
+    // The events stay in storage for the next launch.
+    .catch(() => [])
+    .then((events) =>
+      store.dispatch(
+        restoreClockEvents(events.map((event) => ({ ...event, pendingInput: null, isDelayed: true }))),
+      ),
+    );
+  let pendingWrite = null;
+  const pendingSendsByMembership = new Map();
+
+  const listEvents = (predicate) => selectClockEvents(store.getState()).filter(predicate);
+  const listWaitingEvents = (membershipId) =>
+    listEvents((event) => event.membershipId === membershipId && !event.refusal);
+
+  function saveEvents(events) {
+    pendingWrite = writeStoredEvents(events).catch(reportStorageFailure);
+    store.dispatch(setClockEvents(events));
+  }
+
+  function deleteEvents(events) {
+    // An event that stays in storage is resent after the next launch, which changes nothing.
+    deleteStoredEvents(events).catch(() => {});
+    store.dispatch(removeClockEvents(events.map(({ eventId }) => eventId)));
+  }
+
+  /** Resolves to false when the event has to be sent again. */
+  async function sendEvent(event) {
+    try {
+      await pendingWrite;
+      await setCachedEntry(queryClient, event.membershipId, await sendClockEvent(event));
+      deleteEvents([event]);
+    } catch (error) {
+      if (!isRefusal(error)) {
+        if (!event.isDelayed) saveEvents([{ ...event, isDelayed: true }]);
+        return false;
+      }
+      const entryEvents = listWaitingEvents(event.membershipId).filter(
+        ({ entryId }) => entryId === event.entryId,
+      );
+      saveEvents(entryEvents.map((entryEvent) => ({ ...entryEvent, refusal: error.message })));
+    }
+    invalidateTopics(queryClient, ['time']);
+    return true;
+  }
+
+  async function sendEventsInOrder(membershipId) {
+    await restoration;
+    const [event] = listWaitingEvents(membershipId);
+    if (event && !event.pendingInput && (await sendEvent(event))) await sendEventsInOrder(membershipId);
+  }
+
+  return {
+    /** Records a tap made now and returns its event id. A repeat of the last waiting tap is ignored. */
+    addEvent(values) {
+      const lastEvent = listWaitingEvents(values.membershipId).at(-1);
+      if (lastEvent?.type === values.type) return lastEvent.eventId;
+      const event = {
+        ...values,
+        eventId: randomUUID(),
+        entryId: values.entryId ?? randomUUID(),
+        sequence: Math.max(Date.now(), (lastEvent?.sequence ?? 0) + 1),
+        occurredAt: new Date().toISOString(),
+        offline: !onlineManager.isOnline(),
+      };
+      saveEvents([event]);
+      return event.eventId;
+    },
+
+    /** Gives an event the input that it waits for. Has no effect once the event has been released for sending. */
+    completeEvent(eventId, values) {
+      const [event] = listEvents((candidate) => candidate.eventId === eventId && candidate.pendingInput);
+      if (event) saveEvents([{ ...event, pendingInput: null, ...values }]);
+    },
+
+    discardEvents: deleteEvents,
+
+    /** Sends until the queue is empty or an attempt fails. Concurrent calls share one run. Never rejects. */
+    sendEvents(membershipId) {
+      if (!pendingSendsByMembership.has(membershipId)) {
+        pendingSendsByMembership.set(
+          membershipId,
+          sendEventsInOrder(membershipId).finally(() => pendingSendsByMembership.delete(membershipId)),
+        );
+      }
+      return pendingSendsByMembership.get(membershipId);
+    },
+  };
+}
