@@ -1,0 +1,138 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { buildBranch, buildProfile } from '../factories/profiles';
+import { buildTimeEntry } from '../factories/timeEntries';
+import { advanceTime, fillField, pickDateTime, pressButton, setOnline } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createFakeClockApi, listSentEvents, pressClockButton } from './fakeClockApi';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+let api;
+
+beforeEach(() => {
+  api = createFakeClockApi();
+});
+
+it('runs the timer after an offline cold start although Clock was never opened', async () => {
+  api.state.entries = [buildTimeEntry({ date: '2027-01-12', endTime: null })];
+  await renderApp({ path: '/more' });
+  await advanceTime(2500);
+  screen.unmount();
+  await setOnline(false);
+  jest.setSystemTime(new Date('2027-01-12T13:42:00Z'));
+
+  await renderApp({ path: '/clock' });
+
+  expect(await screen.findByText('4:42')).toBeVisible();
+});
+
+it('sends the next local 08:00 as the finish of a forgotten night entry', async () => {
+  jest.setSystemTime(new Date('2027-01-12T19:55:00Z'));
+  api.state.entries = [buildTimeEntry({ startTime: '20:00', endTime: null })];
+  await renderApp({ path: '/clock' });
+  await pressButton('When did you finish?');
+  await pickDateTime('Finish time', '08:00');
+
+  await pressClockButton('Save finish time');
+
+  expect(listSentEvents()).toMatchObject([
+    { url: '/time/clock-out', entryId: 'entry-1', finishedAt: { date: '2027-01-12', time: '08:00' } },
+  ]);
+  expect(screen.getByRole('button', { name: 'Clock in' })).toBeEnabled();
+});
+
+describe('with two branches', () => {
+  const profile = buildProfile({
+    branches: [buildBranch(), buildBranch({ id: 'branch-2', name: 'Station Road' })],
+  });
+
+  it("clocks in at the due shift's branch", async () => {
+    api.state.shifts = [
+      {
+        id: 'shift-1',
+        branchId: 'branch-2',
+        startTime: '10:00',
+        endTime: '18:00',
+        minutes: 480,
+        matchFrom: '2027-01-12T07:00:00Z',
+        start: '2027-01-12T10:00:00Z',
+        end: '2027-01-12T18:00:00Z',
+      },
+    ];
+    await renderApp({ profile, path: '/clock' });
+
+    await pressClockButton('Clock in');
+
+    expect(listSentEvents()).toMatchObject([{ branchId: 'branch-2' }]);
+  });
+
+  it('asks for the branch when no shift is due', async () => {
+    await renderApp({ profile, path: '/clock' });
+    await pressButton('Clock in');
+
+    await pressClockButton('Station Road');
+
+    expect(listSentEvents()).toMatchObject([{ branchId: 'branch-2' }]);
+  });
+});
+
+describe('location check', () => {
+  const position = { status: 'located', lat: 53.9591, lng: -1.0815 };
+  const profile = buildProfile({
+    branches: [buildBranch({ lat: position.lat, lng: position.lng, requireLocation: true })],
+  });
+
+  async function clockInWith(getCurrentPosition) {
+    const services = await renderApp({
+      profile,
+      path: '/clock',
+      services: { location: { getCurrentPosition } },
+    });
+    await pressClockButton('Clock in');
+    return services;
+  }
+
+  it('reads no position when the branch has no check', async () => {
+    const { location } = await renderApp({ path: '/clock' });
+
+    await pressClockButton('Clock in');
+
+    expect(location.getCurrentPosition).not.toHaveBeenCalled();
+  });
+
+  it('stores the tap before the position arrives, and sends the time of the tap', async () => {
+    await clockInWith(() => new Promise((resolve) => setTimeout(resolve, 8000, position)));
+    expect(screen.getByText('On shift')).toBeVisible();
+    expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining('clockEvent'));
+
+    await advanceTime(8000);
+    await advanceTime(100);
+
+    const [event] = listSentEvents();
+    expect(event.position).toEqual(position);
+    expect(Date.parse(event.sentAt) - Date.parse(event.occurredAt)).toBeGreaterThanOrEqual(8000);
+  });
+
+  it('offers the settings link and sends the reason when permission is denied', async () => {
+    const { openSettings } = await clockInWith(async () => ({ status: 'denied' }));
+    await pressButton('Settings');
+    await fillField('Reason', 'New phone');
+
+    await pressClockButton('Clock in anyway');
+
+    expect(openSettings).toHaveBeenCalled();
+    expect(listSentEvents()).toMatchObject([{ position: { status: 'denied' }, reason: 'New phone' }]);
+  });
+
+  it.each([
+    ['Close', 1],
+    ["Don't clock in", 0],
+  ])('after "%s" on the reason sheet sends %i events', async (buttonName, expectedCount) => {
+    await clockInWith(async () => ({ status: 'unavailable' }));
+
+    await pressClockButton(buttonName);
+
+    expect(listSentEvents()).toHaveLength(expectedCount);
+  });
+});
