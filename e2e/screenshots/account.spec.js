@@ -33,7 +33,7 @@ test('several organisations', async ({ demo, server, openDevice }) => {
   await page.reload();
   await getText(page, 'Harbour Café').waitFor();
   await saveScreenshot(page, 'account-organisations');
-  await pressButton(page, 'Leave organisation');
+  await pressButton(page, /^Leave Larkfield/);
   await saveScreenshot(page, 'account-leave-organisation');
 
   const { client: ownerClient } = await createUserSession(server, grace.userId);

@@ -2,7 +2,6 @@ import { buildProfile } from './profiles';
 
 export const ORGANISATION_OPTIONS = {
   defaultTimezone: 'Europe/Dublin',
-  defaultHolidayRegion: 'ireland',
   timezones: [
     { value: 'Europe/Dublin', label: 'Dublin (Europe)' },
     { value: 'Europe/London', label: 'London (Europe)' },

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { memberships } from '../../src/db/schema/memberships.js';
-import { redeemJoinCode } from '../factories/joinCodes.js';
+import { createJoinCode, redeemJoinCode } from '../factories/joinCodes.js';
 import { createMember, createTeam } from '../factories/teams.js';
 import { createSignedInUser } from '../factories/users.js';
 import { setUpServer } from '../support/setUpServer.js';
@@ -64,6 +64,14 @@ describe('POST /join-codes/redeem', () => {
     expect(response.body.membership).toMatchObject({ id: member.id, name: member.name, status: 'active' });
   });
 
+  it("replaces the user's pending join request", async () => {
+    await redeemJoinCode(user, await createJoinCode(team, { autoApprove: false }));
+
+    const response = await redeemJoinCode(user, personalCode);
+
+    expect(response.body.memberships).toMatchObject([{ id: member.id, status: 'active' }]);
+  });
+
   it('links only one of two concurrent users', async () => {
     const otherUser = await createSignedInUser(server);
 
@@ -87,7 +95,7 @@ describe('POST /join-codes/redeem', () => {
   });
 
   it('returns 409 for a removed member of the same organisation', async () => {
-    await updateMembership(team.staff, { status: 'removed' });
+    await team.staff.client.delete('/account/membership');
 
     expect(await redeemJoinCode(team.staff, personalCode)).toMatchObject({
       status: 409,

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import {
+  AppText,
   Banner,
+  BrandMark,
   Button,
-  FormIntro,
+  HeroCard,
   ListRow,
   MemberAvatar,
   RowGroup,
@@ -20,16 +22,20 @@ export function GetStartedScreen({ navigation }) {
 
   return (
     <Screen isRefreshable>
-      <View style={styles.intro}>
-        <FormIntro
-          title={`Hello, ${getFirstName(user.name)}`}
-          message={
-            hasMemberships
-              ? 'Choose an organisation to open.'
-              : 'Join your team, or set one up. It only takes a minute.'
-          }
-        />
-      </View>
+      <HeroCard hasWatermark={false} style={styles.hero} contentStyle={styles.heroContent}>
+        <BrandMark size={64} />
+        <View style={styles.heroTexts}>
+          <AppText
+            variant="display"
+            color="onHero"
+            align="center"
+            role="heading"
+          >{`Hello, ${getFirstName(user.name)}`}</AppText>
+          <AppText variant="bodyStrong" color="onHero" align="center">
+            {hasMemberships ? 'Choose an organisation.' : "Let's find your team."}
+          </AppText>
+        </View>
+      </HeroCard>
       {wasRemoved && (
         <Banner
           tone="warning"
@@ -45,19 +51,21 @@ export function GetStartedScreen({ navigation }) {
       )}
       <SectionHeader title={hasMemberships ? 'Add another' : 'Get started'} />
       <AddOrganisationRows />
-      <View style={styles.account}>
-        <RowGroup>
-          <ListRow
-            title="Your account"
-            subtitle={user.email}
-            leading={<MemberAvatar name={user.name} />}
-            onPress={() => navigation.navigate('Account')}
-          />
-        </RowGroup>
-        <Button isCompact variant="text" label="Sign out" onPress={() => signOutMutation.mutate()} />
-      </View>
+      <RowGroup>
+        <ListRow
+          title="Your account"
+          subtitle={user.email}
+          leading={<MemberAvatar name={user.name} />}
+          onPress={() => navigation.navigate('Account')}
+        />
+      </RowGroup>
+      <Button isCompact variant="text" label="Sign out" onPress={() => signOutMutation.mutate()} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ intro: { marginTop: 12 }, account: { gap: 8, marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, marginVertical: 8 },
+  heroContent: { alignItems: 'center', justifyContent: 'center' },
+  heroTexts: { gap: 4 },
+});

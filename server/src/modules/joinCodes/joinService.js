@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { lockMemberships } from '../../db/locks.js';
+import { authSessions } from '../../db/schema/auth.js';
 import { joinCodes } from '../../db/schema/joinCodes.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { runTransaction } from '../../db/transaction.js';
@@ -8,6 +9,7 @@ import { ApiError, createConflictError } from '../../lib/errors.js';
 import { activateMembership, insertUserMembership, lockUser } from '../account/userMemberships.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { listPermissionHolderIds } from '../members/memberLookup.js';
+import { applyRemoval } from '../members/removalService.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
 import { findActiveJoinCode } from './joinCodeLookup.js';
 
@@ -27,13 +29,31 @@ async function updateMembership(tx, membershipId, values) {
   return member;
 }
 
-async function redeemPersonalCode(tx, user, { id, code, membershipId }, removedMembership) {
-  if (removedMembership) {
+const createAlreadyMemberError = () =>
+  createConflictError('already_member', "You've already joined this organisation.");
+
+/**
+ * Detaches the user from a membership that was never admitted, and so has no history. This happens when
+ * someone who is already on the rota has entered a shared code before receiving their personal one.
+ */
+async function discardJoinRequest(tx, membership) {
+  if (membership.status === 'active') throw createAlreadyMemberError();
+  if (membership.removedAt) {
     throw createConflictError(
       'membership_exists',
       'This account has been in the team before. Ask a manager to reinstate you, or use this code with a new account.',
     );
   }
+  await applyRemoval(tx, membership);
+  await updateMembership(tx, membership.id, { userId: null, email: null, phone: null });
+  await tx.db
+    .update(authSessions)
+    .set({ membershipId: null })
+    .where(and(eq(authSessions.userId, membership.userId), eq(authSessions.membershipId, membership.id)));
+}
+
+async function redeemPersonalCode(tx, user, { id, code, membershipId }, existingMembership) {
+  if (existingMembership) await discardJoinRequest(tx, existingMembership);
   await lockMemberships(tx, [membershipId]);
   // A concurrent request can use the code or change the member while this one waits for the lock.
   await getActiveJoinCode(tx, code);
@@ -45,12 +65,13 @@ async function redeemPersonalCode(tx, user, { id, code, membershipId }, removedM
   });
 }
 
-function redeemSharedCode(tx, user, { orgId, roleId, branchId, autoApprove }, removedMembership) {
+function redeemSharedCode(tx, user, { orgId, roleId, branchId, autoApprove }, existingMembership) {
   const access = { roleId, branchIds: [branchId] };
-  if (removedMembership) {
-    return updateMembership(tx, removedMembership.id, { ...access, status: 'pending', email: user.email });
+  if (!existingMembership) {
+    return insertUserMembership(tx, user, { ...access, orgId, status: autoApprove ? 'active' : 'pending' });
   }
-  return insertUserMembership(tx, user, { ...access, orgId, status: autoApprove ? 'active' : 'pending' });
+  if (existingMembership.status !== 'removed') throw createAlreadyMemberError();
+  return updateMembership(tx, existingMembership.id, { ...access, status: 'pending', email: user.email });
 }
 
 function buildJoinMessage(member, { branch, role }) {
@@ -89,10 +110,8 @@ function redeemJoinCode(context, authSession, code) {
     const [existingMembership] = await tx.db
       .select()
       .from(memberships)
-      .where(and(eq(memberships.userId, user.id), eq(memberships.orgId, joinCode.orgId)));
-    if (existingMembership && existingMembership.status !== 'removed') {
-      throw createConflictError('already_member', "You've already joined this organisation.");
-    }
+      .where(and(eq(memberships.userId, user.id), eq(memberships.orgId, joinCode.orgId)))
+      .for('no key update');
 
     const redeemCode = joinCode.membershipId ? redeemPersonalCode : redeemSharedCode;
     const member = await redeemCode(tx, user, joinCode, existingMembership);

@@ -11,16 +11,12 @@ const HOLIDAY_REGION_OPTIONS = [
   { value: 'none', label: 'None' },
 ];
 
-const DEFAULT_REGIONS_BY_TIMEZONE = { 'Europe/London': 'england-and-wales', 'Europe/Dublin': 'ireland' };
-
 const currencyNames = new Intl.DisplayNames('en-GB', { type: 'currency' });
 
 export async function getOrganisationOptions(context, deviceTimezone) {
   const timezones = await listSupportedTimezones(context);
-  const defaultTimezone = matchDeviceTimezone(timezones, deviceTimezone);
   return {
-    defaultTimezone,
-    defaultHolidayRegion: DEFAULT_REGIONS_BY_TIMEZONE[defaultTimezone] ?? 'none',
+    defaultTimezone: matchDeviceTimezone(timezones, deviceTimezone),
     timezones: timezones
       .map(({ name }) => ({ value: name, label: formatTimezone(name) }))
       .sort((first, second) => first.label.localeCompare(second.label)),

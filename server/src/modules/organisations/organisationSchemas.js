@@ -34,7 +34,6 @@ const optionsSchema = z.array(z.object({ value: z.string(), label: z.string() })
 export const organisationOptionsSchema = z
   .object({
     defaultTimezone: z.string().meta({ description: 'The supported name of `deviceTimezone`.' }),
-    defaultHolidayRegion: z.enum(holidayRegionEnum.enumValues),
     timezones: optionsSchema,
     holidayRegions: optionsSchema,
     currencies: optionsSchema,

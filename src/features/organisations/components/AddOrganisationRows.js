@@ -9,7 +9,7 @@ export function AddOrganisationRows() {
     <RowGroup>
       <ListRow
         title="Join with a code"
-        subtitle="Your manager has given you an 8-character code."
+        subtitle="Your team already uses Rotaloom, and has invited you."
         leading={<IconTile icon={QrCode} tone="teal" size={52} />}
         onPress={() => navigation.navigate('Join')}
       />

@@ -8,13 +8,15 @@ function describeDeparture({ membership, organisation }) {
     return {
       variant: 'secondary',
       label: 'Withdraw request',
+      confirmLabel: 'Withdraw',
       title: 'Withdraw your request?',
       message: `You'll need a join code to ask ${organisation.name} again.`,
     };
   }
   return {
     variant: 'danger',
-    label: 'Leave organisation',
+    label: `Leave ${organisation.name}`,
+    confirmLabel: 'Leave',
     title: `Leave ${organisation.name}?`,
     message:
       "You'll lose access straight away. Your future shifts become open shifts, and the hours you've worked stay for payroll.",
@@ -23,7 +25,7 @@ function describeDeparture({ membership, organisation }) {
 
 /** Leaves the active organisation, or withdraws the request to join it. */
 export function LeaveOrganisationControl() {
-  const { variant, label, title, message } = describeDeparture(useProfile());
+  const { variant, label, ...sheetTexts } = describeDeparture(useProfile());
   const leaveMutation = useLeaveOrganisationMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -33,9 +35,7 @@ export function LeaveOrganisationControl() {
       {isConfirming && (
         <ConfirmSheet
           isDestructive
-          title={title}
-          message={message}
-          confirmLabel={label}
+          {...sheetTexts}
           onConfirm={leaveMutation.mutateAsync}
           onClose={() => setIsConfirming(false)}
         ></ConfirmSheet>

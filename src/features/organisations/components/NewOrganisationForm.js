@@ -9,7 +9,7 @@ export function NewOrganisationForm({ options }) {
     defaultValues: {
       name: '',
       timezone: options.defaultTimezone,
-      holidayRegion: options.defaultHolidayRegion,
+      holidayRegion: options.holidayRegions[0].value,
       leaveYearStartMonth: 1,
       branch: { name: '', lat: '', lng: '', radiusM: '150' },
     },
