@@ -1,4 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { leaveRequests } from '../../src/db/schema/leave.js';
+import { createLeaveRequest } from '../factories/absences.js';
 import { buildContractBody } from '../factories/members.js';
 import { createContract, createMember, createTeam } from '../factories/teams.js';
 import { setUpServer } from '../support/setUpServer.js';
@@ -56,6 +59,20 @@ describe('contract versions', () => {
     const response = await postContract(team.manager, { startDate: contract.startDate });
 
     expect(response).toMatchObject({ status: 409, body: { code: 'contract_start_date_taken' } });
+  });
+
+  it('recounts a pending leave request with the new working weekdays', async () => {
+    const { id } = await createLeaveRequest(team, {
+      status: 'pending',
+      startDate: '2027-06-07',
+      endDate: '2027-06-13',
+    });
+
+    await postContract(team.manager, { workingWeekdays: [6, 7] });
+
+    expect(await server.db.select().from(leaveRequests).where(eq(leaveRequests.id, id))).toMatchObject([
+      { days: 2 },
+    ]);
   });
 
   it('deletes a version', async () => {

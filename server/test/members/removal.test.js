@@ -1,8 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { calendarFeeds } from '../../src/db/schema/calendarFeeds.js';
+import { leaveRequests } from '../../src/db/schema/leave.js';
+import { devices } from '../../src/db/schema/notifications.js';
 import { publishedShifts, shifts } from '../../src/db/schema/rota.js';
+import { swapRequests } from '../../src/db/schema/swaps.js';
+import { timeEntries } from '../../src/db/schema/timeEntries.js';
+import { createLeaveRequest } from '../factories/absences.js';
+import { insertRow } from '../factories/rows.js';
 import { createPublishedShift } from '../factories/shifts.js';
 import { createMember, createTeam } from '../factories/teams.js';
+import { createTimeEntry } from '../factories/timeEntries.js';
 import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
@@ -41,6 +49,67 @@ describe('POST /members/:id/remove', () => {
     await postRemoval(team.staff);
 
     expect(await reloadRow(publishedShifts, shift)).toMatchObject({ membershipId: team.staff.id });
+  });
+
+  it('cancels pending leave and keeps approved leave', async () => {
+    const pendingRequest = await createLeaveRequest(team, {
+      status: 'pending',
+      startDate: '2027-02-01',
+      endDate: '2027-02-02',
+    });
+    const approvedRequest = await createLeaveRequest(team, {
+      startDate: '2027-01-04',
+      endDate: '2027-01-05',
+    });
+
+    await postRemoval(team.staff);
+
+    expect(await reloadRow(leaveRequests, pendingRequest)).toMatchObject({ status: 'cancelled' });
+    expect(await reloadRow(leaveRequests, approvedRequest)).toMatchObject({ status: 'approved' });
+  });
+
+  it('cancels a swap that was offered to the member', async () => {
+    const shift = await createPublishedShift(team, { membershipId: team.manager.id });
+    const swap = await insertRow(server, swapRequests, {
+      orgId: team.organisation.id,
+      fromMembershipId: team.manager.id,
+      toMembershipId: team.staff.id,
+      fromShiftId: shift.id,
+      fromShift: shift,
+      approvalBranchIds: [],
+      status: 'offered',
+      createdAt: server.context.getCurrentTime(),
+    });
+
+    await postRemoval(team.staff);
+
+    expect(await reloadRow(swapRequests, swap)).toMatchObject({ status: 'cancelled' });
+  });
+
+  it('flags an open time entry and leaves a closed one unchanged', async () => {
+    const closedEntry = await createTimeEntry(team);
+    const openEntry = await createTimeEntry(team, { date: '2027-01-12', endTime: null });
+
+    await postRemoval(team.staff);
+
+    expect(await reloadRow(timeEntries, openEntry)).toMatchObject({ flagged: true });
+    expect(await reloadRow(timeEntries, closedEntry)).toEqual(closedEntry);
+  });
+
+  it("revokes the member's push tokens and calendar feed", async () => {
+    const { id: membershipId, authSession } = team.staff;
+    await insertRow(server, devices, {
+      membershipId,
+      authSessionId: authSession.id,
+      pushToken: 'push-token',
+      platform: 'ios',
+    });
+    await insertRow(server, calendarFeeds, { membershipId, token: 'feed-token' });
+
+    await postRemoval(team.staff);
+
+    expect(await server.db.$count(devices, eq(devices.membershipId, membershipId))).toBe(0);
+    expect(await server.db.$count(calendarFeeds, eq(calendarFeeds.membershipId, membershipId))).toBe(0);
   });
 
   it('returns 403 when a Manager removes an Owner', async () => {

@@ -11,6 +11,7 @@ import {
   requireViewPermission,
 } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
+import { recountUndecidedLeave } from '../leave/leaveStorage.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { canEditContracts, requireManageableMember } from '../members/memberAccess.js';
 import { getMemberWithRole } from '../members/memberLookup.js';
@@ -73,6 +74,7 @@ function changeVersions(context, actor, membershipId, buildQuery) {
     if (!hasPermission(actor, 'reports.view') && hasRateChange(oldVersions, newVersions))
       throw createRateChangeError();
 
+    await recountUndecidedLeave(tx, actor.organisation, member.id);
     broadcastToManagers(tx, actor.orgId, ['members'], [member.id]);
     return describeHistory(tx, actor, member, newVersions);
   });

@@ -2,8 +2,13 @@ import { eq } from 'drizzle-orm';
 import { memberships } from '../../db/schema/memberships.js';
 import { organisations } from '../../db/schema/organisations.js';
 import { toLocalDate } from '../../lib/timeZones.js';
+import { revokeCalendarFeed } from '../calendarFeeds/calendarFeedService.js';
+import { flagOpenEntry } from '../clock/removal.js';
+import { cancelPendingLeave } from '../leave/removal.js';
 import { broadcastToOrganisation, disconnectMembers } from '../liveUpdates/broadcasts.js';
+import { revokeMemberDevices } from '../notifications/deviceService.js';
 import { openMemberShifts } from '../shifts/openMemberShifts.js';
+import { cancelMemberSwaps } from '../swaps/removal.js';
 import { lockMemberAndOwners, requireOtherOwner } from './ownerLocks.js';
 
 async function openFutureShifts(tx, member) {
@@ -22,6 +27,11 @@ export async function applyRemoval(tx, member) {
   await tx.db.update(memberships).set({ status: 'removed', removedAt }).where(eq(memberships.id, member.id));
 
   await openFutureShifts(tx, member);
+  await cancelPendingLeave(tx, member);
+  await cancelMemberSwaps(tx, member);
+  await flagOpenEntry(tx, member);
+  await revokeMemberDevices(tx, member.id);
+  await revokeCalendarFeed(tx, member.id);
   disconnectMembers(tx, [member.id]);
   broadcastToOrganisation(tx, member.orgId, ['members']);
 }

@@ -1,0 +1,1 @@
+export { MemberContracts } from './components/MemberContracts';

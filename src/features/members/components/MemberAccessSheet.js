@@ -1,0 +1,55 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { Banner, ChipsField, FormSheet, Placeholder, QueryView, showToast } from '../../../components';
+import { useRolesQuery } from '../../roles';
+import { useSaveMemberAccessMutation } from '../hooks/memberQueries';
+import { useBranchOptions } from '../../branches';
+
+const listRoleOptions = (roles) =>
+  roles.filter((role) => role.canGrant).map(({ id, name }) => ({ value: id, label: name }));
+
+export function MemberAccessSheet({ member, onClose }) {
+  const rolesQuery = useRolesQuery();
+  const branchOptions = useBranchOptions();
+  const form = useForm({ defaultValues: { roleId: member.roleId, branchIds: member.branchIds } });
+  const saveMutation = useSaveMemberAccessMutation();
+  const { control } = form;
+  const roleId = useWatch({ control, name: 'roleId' });
+  const isNewOwner =
+    roleId !== member.roleId && rolesQuery.data?.find(({ id }) => id === roleId)?.preset === 'owner';
+
+  async function saveAccess(values) {
+    await saveMutation.mutateAsync({ ...values, id: member.id });
+    showToast('Role and branches saved');
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title="Role and branches"
+      subtitle={member.name}
+      submitLabel="Save"
+      notice={
+        isNewOwner && (
+          <Banner tone="warning" message="An Owner can see and change everything, including your own role." />
+        )
+      }
+      onSubmit={saveAccess}
+      onClose={onClose}
+    >
+      <QueryView query={rolesQuery} placeholder={<Placeholder height={64} />}>
+        {(roles) => (
+          <ChipsField control={control} name="roleId" label="Role" options={listRoleOptions(roles)} />
+        )}
+      </QueryView>
+      <ChipsField
+        isMultiple
+        control={control}
+        name="branchIds"
+        label="Works at"
+        hint="Shifts that are already on the rota stay as they are."
+        requiredMessage="Choose at least one branch."
+        options={branchOptions}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Columns, HeroCard, MemberAvatar } from '../../../components';
+import { formatList, joinDetails } from '../../../lib/textFormats';
+import { openDialler, openEmailDraft } from '../lib/contactLinks';
+
+export function MemberHero({ member, isOwn }) {
+  const { phone, email } = member.details ?? {};
+  return (
+    <HeroCard>
+      <View style={styles.identity}>
+        <MemberAvatar name={member.name} size={64} />
+        <View style={styles.texts}>
+          <AppText variant="subtitle" color="onHero">
+            {member.name}
+          </AppText>
+          <AppText variant="caption" color="onHero">
+            {joinDetails(member.roleName, formatList(member.branchNames))}
+          </AppText>
+        </View>
+      </View>
+      {!isOwn && Boolean(phone || email) && (
+        <Columns>
+          {phone && (
+            <Button isCompact variant="hero" icon={Phone} label="Call" onPress={() => openDialler(phone)} />
+          )}
+          {email && (
+            <Button
+              isCompact
+              variant="hero"
+              icon={Mail}
+              label="Email"
+              onPress={() => openEmailDraft(email)}
+            />
+          )}
+        </Columns>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  texts: { flex: 1, gap: 2, paddingRight: 24 },
+});
