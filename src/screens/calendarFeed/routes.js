@@ -1,1 +1,5 @@
-export const calendarFeedRoutes = [];
+import { CalendarFeedScreen } from './CalendarFeedScreen';
+
+export const calendarFeedRoutes = [
+  { name: 'CalendarFeed', path: 'calendar-sync', component: CalendarFeedScreen },
+];
