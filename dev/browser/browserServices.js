@@ -1,16 +1,15 @@
 import { TextInput } from 'react-native';
 import { showToast } from '../../src/components';
+import { createTokenStorage } from '../../src/services/tokenStorage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserExports } from './browserExports';
 import { browserFiles } from './browserFiles';
 import { browserReminders } from './browserReminders';
 
-const TOKENS_KEY = 'rotaloom.tokens';
-
-const tokenStorage = {
-  loadTokens: async () => JSON.parse(localStorage.getItem(TOKENS_KEY)),
-  saveTokens: async (tokens) => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
-  deleteTokens: async () => localStorage.removeItem(TOKENS_KEY),
+const browserStore = {
+  getItemAsync: async (key) => localStorage.getItem(key),
+  setItemAsync: async (key, value) => localStorage.setItem(key, value),
+  deleteItemAsync: async (key) => localStorage.removeItem(key),
 };
 
 /** Stand-ins for the device services that a browser lacks. */
@@ -21,7 +20,7 @@ export function createBrowserServices() {
   document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 
   return {
-    tokenStorage,
+    tokenStorage: createTokenStorage(browserStore),
     files: browserFiles,
     exports: browserExports,
     reminders: browserReminders,

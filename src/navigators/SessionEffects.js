@@ -3,8 +3,10 @@ import { useClockQueueSync } from '../features/clock';
 import { useDownloadCleanup } from '../features/files';
 import { useJoinLink } from '../features/joinCodes';
 import { useLiveUpdates } from '../features/liveUpdates';
+import { useMyWeekQuery } from '../features/myWeek';
 import { usePushMessages, useShiftReminders } from '../features/notifications';
 import { useOfflineRota } from '../features/rota';
+import { useSessionRevocation } from '../features/session';
 
 function MembershipEffects() {
   useLiveUpdates();
@@ -14,12 +16,15 @@ function MembershipEffects() {
 
 function ActiveMembershipEffects() {
   useClockQueueSync();
+  // These queries stay cached for offline use even when their screens are never opened.
+  useMyWeekQuery();
   useOfflineRota();
   useDownloadCleanup();
   return null;
 }
 
 export function SessionEffects({ stage }) {
+  useSessionRevocation();
   useJoinLink();
   useShiftReminders();
   return (

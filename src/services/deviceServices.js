@@ -1,3 +1,4 @@
+import * as SecureStore from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { exportService } from './exportService';
@@ -5,12 +6,12 @@ import { fileService } from './fileService';
 import { locationService } from './locationService';
 import { pushService } from './pushService';
 import { reminderService } from './reminderService';
-import { tokenStorage } from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 
 export function createDeviceServices(apiUrl) {
   return {
     apiUrl,
-    tokenStorage,
+    tokenStorage: createTokenStorage(SecureStore),
     location: locationService,
     push: pushService,
     reminders: reminderService,

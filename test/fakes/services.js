@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { createTokenStorage } from '../../src/services/tokenStorage';
 import { createFakeExportService } from './exportService';
 import { createFakeFileService } from './fileService';
 import { createFakePushService } from './pushService';
@@ -9,16 +10,14 @@ function FakeDateTimePicker({ value, onConfirm }) {
 }
 
 function createFakeTokenStorage(initialTokens) {
-  let storedTokens = initialTokens;
-  return {
-    loadTokens: async () => storedTokens,
-    async saveTokens(tokens) {
-      storedTokens = tokens;
-    },
-    async deleteTokens() {
-      storedTokens = null;
-    },
-  };
+  const items = new Map();
+  const tokenStorage = createTokenStorage({
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => items.set(key, value),
+    deleteItemAsync: async (key) => items.delete(key),
+  });
+  tokenStorage.saveTokens(initialTokens);
+  return tokenStorage;
 }
 
 export function createFakeServices(tokens) {

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildProfile } from '../factories/profiles';
+import { buildProfile, TOKENS } from '../factories/profiles';
 import { getFakeSocket } from '../fakes/socket';
 import { advanceTime, pressButton, setOnline } from '../support/interactions';
-import { apiMock, renderApp } from '../support/renderApp';
+import { apiMock, listRequestBodies, renderApp } from '../support/renderApp';
 
 const PERSIST_DELAY_MS = 2500;
 
@@ -31,6 +31,16 @@ it('erases the persisted cache at sign-out', async () => {
   await pressButton('Sign out');
 
   expect(await readStoredText()).not.toContain('Corner Pharmacy');
+});
+
+it('revokes the auth session on reconnect after an offline sign-out', async () => {
+  await setOnline(false);
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  await setOnline(true);
+
+  expect(listRequestBodies('post', '/auth/logout')).toEqual([{ refreshToken: TOKENS.refreshToken }]);
 });
 
 it("erases the organisation's data when the member is removed", async () => {

@@ -16,6 +16,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('socket.io-client', () => ({ io: jest.requireActual('../fakes/socket').createFakeSocket }));
 // A build embeds app.json in expo-constants, where expo-linking reads the URL scheme.
 jest.mock('expo-constants', () => {

@@ -11,6 +11,7 @@ import {
   SectionHeader,
   TopBar,
 } from '../../components';
+import { UnsentEventsBanner, useFlushClockQueue } from '../../features/clock';
 import { useProfile, useSignOutMutation } from '../../features/session';
 import { joinDetails } from '../../lib/textFormats';
 import { listMenuSections } from './menuSections';
@@ -18,8 +19,14 @@ import { listMenuSections } from './menuSections';
 export function MoreScreen({ navigation }) {
   const { user, membership, organisation } = useProfile();
   const signOutMutation = useSignOutMutation();
+  const flushClockQueue = useFlushClockQueue();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const sections = listMenuSections(navigation.getParent().getState().routeNames);
+
+  async function signOutUser() {
+    await flushClockQueue();
+    await signOutMutation.mutateAsync();
+  }
 
   return (
     <Screen topBar={<TopBar title="More" subtitle={organisation.name} />}>
@@ -58,9 +65,11 @@ export function MoreScreen({ navigation }) {
           title="Sign out?"
           message="Your rota will be removed from this phone until you sign in again."
           confirmLabel="Sign out"
-          onConfirm={signOutMutation.mutateAsync}
+          onConfirm={signOutUser}
           onClose={() => setIsConfirmingSignOut(false)}
-        />
+        >
+          <UnsentEventsBanner />
+        </ConfirmSheet>
       )}
     </Screen>
   );

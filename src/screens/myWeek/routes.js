@@ -1,1 +1,3 @@
-export const myWeekRoutes = [];
+import { ShiftScreen } from './ShiftScreen';
+
+export const myWeekRoutes = [{ name: 'Shift', path: 'shifts/:id', component: ShiftScreen }];

@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useDispatch, useStore } from 'react-redux';
+import { useServices } from '../../../services/ServicesContext';
 import { clearTokens, selectTokens, setTokens } from '../../../store/authSessionSlice';
-import { revokeAuthSession, signInUser, signUpUser } from '../api/sessionRequests';
+import { signInUser, signUpUser } from '../api/sessionRequests';
 import { setCachedProfile } from '../lib/profileCache';
 
 /** @param {Function} mutationFn Resolves to a `SignInResult`. */
@@ -21,12 +22,13 @@ export const useSignUpMutation = () => useStartSessionMutation(signUpUser);
 
 export const useSignInMutation = () => useStartSessionMutation(signInUser);
 
+/** Works offline; `useSessionRevocation` tells the server. */
 export function useSignOutMutation() {
+  const { tokenStorage } = useServices();
   const store = useStore();
   return useMutation({
     async mutationFn() {
-      // The phone signs out even when the server is unreachable; the unused session then expires.
-      revokeAuthSession(selectTokens(store.getState()).refreshToken).catch(() => {});
+      await tokenStorage.saveUnrevokedToken(selectTokens(store.getState()).refreshToken);
       store.dispatch(clearTokens());
     },
   });
