@@ -1,36 +1,24 @@
-import { and, between, eq } from 'drizzle-orm';
-import { lockedEntries, periodLocks } from '../../src/db/schema/payroll.js';
-import { timeEntries } from '../../src/db/schema/timeEntries.js';
-import { insertRow } from './rows.js';
+import { createTimeEntry } from './timeEntries.js';
 
-/** Locks December 2026, with the time entries that it has so far. */
-export async function createPeriodLock(team, overrides) {
-  const { server, organisation } = team;
-  const lock = await insertRow(server, periodLocks, {
-    orgId: organisation.id,
-    startDate: '2026-12-01',
-    endDate: '2026-12-31',
-    currency: organisation.currency,
-    lockedAt: server.context.getCurrentTime(),
-    lockedById: team.owner.id,
+/** Locks a pay period through the API, and returns it. The default is December 2026. */
+export async function createPeriodLock(team, period = { startDate: '2026-12-01', endDate: '2026-12-31' }) {
+  const response = await team.owner.client.post('/payroll/locks', period);
+  if (!response.ok) throw new Error(`POST /payroll/locks returned ${response.status}: ${response.text}`);
+  return response.body;
+}
+
+/** Replaces the pay rules with the defaults and `overrides`, and returns the response. */
+export function putPayRules(team, overrides) {
+  return team.owner.client.put('/pay-rules', {
+    weeklyThresholdHours: null,
+    dailyThresholdHours: null,
+    overtimeMultiplier: 1,
+    payPeriod: { type: 'monthly', startDay: 1 },
     ...overrides,
   });
-  const entries = await server.db
-    .select()
-    .from(timeEntries)
-    .where(and(eq(timeEntries.orgId, lock.orgId), between(timeEntries.date, lock.startDate, lock.endDate)));
+}
 
-  for (const entry of entries) {
-    await insertRow(server, lockedEntries, {
-      ...entry,
-      timeEntryId: entry.id,
-      lockId: lock.id,
-      payDate: entry.date,
-      dailyOvertimeMinutes: 0,
-      weeklyOvertimeMinutes: 0,
-      overtimePercent: 100,
-      isBankHoliday: false,
-    });
-  }
-  return lock;
+/** Inserts the same time entry on each of `dates`. */
+export async function createDailyEntries(team, dates, overrides) {
+  for (const date of dates) await createTimeEntry(team, { date, ...overrides });
 }

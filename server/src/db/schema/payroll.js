@@ -74,13 +74,14 @@ export const lockedEntries = pgTable(
   },
   (table) => [
     index('locked_entries_by_lock').on(table.lockId),
-    index('locked_entries_by_member').on(table.membershipId, table.date),
+    index('locked_entries_by_member').on(table.membershipId, table.payDate, table.date),
   ],
 );
 
 export const payrollItemKindEnum = pgEnum('payroll_item_kind', [
   'annualLeave',
   'unpaidLeave',
+  'otherLeave',
   'sickness',
   'expense',
 ]);

@@ -4,6 +4,7 @@ import { lockedEntries, periodLocks } from '../../db/schema/payroll.js';
 import { defineStatement } from '../../db/statements.js';
 import { createConflictError } from '../../lib/errors.js';
 import { formatDateRange } from '../../lib/formatting.js';
+import { listOverlappingLocks } from '../payRules/payPeriods.js';
 
 const defineAdvisoryLockStatement = (name, lockFunction) =>
   defineStatement(name, (db) =>
@@ -30,14 +31,22 @@ const selectLocks = defineStatement('select_period_locks', (db) => {
 /** Lists the locks in force, in date order. Their ranges never overlap. */
 export const listPeriodLocks = (context, orgId) => selectLocks(context, { orgId });
 
-/** Waits for every transaction that called a check below, and blocks new checks until `tx` ends. */
-export const blockLockChecks = (tx, orgId) => selectExclusiveLock(tx, { orgId });
-
-async function findOverlappingLock(tx, orgId, fromDate, toDate) {
+/** Lists the locks in force, and keeps them unchanged until `tx` ends. */
+export async function listPeriodLocksForShare(tx, orgId) {
   // The read is a separate statement, so that its snapshot includes a lock that committed during the wait.
   await selectSharedLock(tx, { orgId });
-  const locks = await listPeriodLocks(tx, orgId);
-  return locks.find((lock) => lock.startDate <= toDate && lock.endDate >= fromDate);
+  return listPeriodLocks(tx, orgId);
+}
+
+/** Lists the locks in force once every transaction that read them has ended, and blocks new readers. */
+export async function listPeriodLocksForUpdate(tx, orgId) {
+  await selectExclusiveLock(tx, { orgId });
+  return listPeriodLocks(tx, orgId);
+}
+
+async function findOverlappingLock(tx, orgId, fromDate, toDate) {
+  const [lock] = listOverlappingLocks(await listPeriodLocksForShare(tx, orgId), fromDate, toDate);
+  return lock;
 }
 
 /** The result holds until `tx` ends. */

@@ -1,0 +1,47 @@
+import { and, between, isNotNull, sql } from 'drizzle-orm';
+import { publishedShifts } from '../../db/schema/rota.js';
+import { defineStatement } from '../../db/statements.js';
+import { listBranches } from '../branches/branchLookup.js';
+import { loadPayrollItems, removeHiddenSickness } from '../payroll/payrollItemLookup.js';
+import { listPeriodLocks } from '../payroll/periodLocks.js';
+import { loadPayScope, resolveBranchIds } from '../payRules/payScope.js';
+import { loadPricedEntries } from '../payRules/pricedEntryLookup.js';
+import { buildHoursReport } from './hoursReport.js';
+
+const selectPlannedMinutes = defineStatement('select_planned_minutes', (db) => {
+  const { membershipId, branchId, rotaWeekId, date, start, end, breakMin } = publishedShifts;
+  return db
+    .select({
+      membershipId,
+      branchId,
+      date: sql`min(${date})`,
+      minutes: sql`(date_part('epoch', sum(${end} - ${start})) / 60 - sum(${breakMin}))::integer`,
+    })
+    .from(publishedShifts)
+    .where(
+      and(
+        sql`${branchId} = any(${sql.placeholder('branchIds')})`,
+        between(date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
+        isNotNull(membershipId),
+      ),
+    )
+    .groupBy(membershipId, branchId, rotaWeekId);
+});
+
+export async function getHoursReport(context, actor, { fromDate, toDate, branchId }) {
+  const [branchIds, locks, branches] = await Promise.all([
+    resolveBranchIds(context, actor, 'reports.view', branchId),
+    listPeriodLocks(context, actor.orgId),
+    listBranches(context, actor.orgId),
+  ]);
+  const scope = await loadPayScope(context, actor, { locks, branchIds, fromDate, toDate });
+  const [entries, items, plans] = await Promise.all([
+    loadPricedEntries(context, scope),
+    loadPayrollItems(context, scope, branches),
+    selectPlannedMinutes(context, scope),
+  ]);
+  const absences = removeHiddenSickness(actor, scope.members, items).filter(
+    (item) => item.kind !== 'expense',
+  );
+  return buildHoursReport(actor, scope, branches, { entries, absences, plans });
+}

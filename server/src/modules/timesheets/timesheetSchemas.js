@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { idSchema } from '../../lib/schemas.js';
+import { hourTotalsSchema, payPeriodSchema, paySchema } from '../payRules/payRuleSchemas.js';
+import { timeEntrySummarySchema } from '../timeEntries/timeEntrySchemas.js';
+
+const unresolvedCountsSchema = z.object({ openEntry: z.int(), flaggedEntry: z.int(), amendment: z.int() });
+
+const timesheetEntrySchema = timeEntrySummarySchema.extend({
+  dailyOvertimeMinutes: z.int(),
+  weeklyOvertimeMinutes: z.int(),
+  isPaidLater: z.boolean().meta({ description: 'True when it arrived after this period was locked.' }),
+});
+
+export const timesheetSchema = hourTotalsSchema
+  .extend({
+    member: z.object({ id: idSchema, name: z.string() }),
+    period: payPeriodSchema,
+    currency: z.string(),
+    dailyOvertimeMinutes: z.int(),
+    weeklyOvertimeMinutes: z.int(),
+    breakMinutes: z.int(),
+    pay: paySchema
+      .nullable()
+      .meta({ description: "Null for another member's timesheet without `reports.view`." }),
+    entries: z.array(timesheetEntrySchema),
+    lateEntries: z
+      .array(timesheetEntrySchema)
+      .meta({ description: 'From earlier, locked periods, and paid in this one.' }),
+    unresolvedCounts: unresolvedCountsSchema,
+    canAddEntry: z.boolean(),
+    canRequestEntry: z.boolean(),
+  })
+  .meta({ id: 'Timesheet' });
+
+export const teamTimesheetsSchema = hourTotalsSchema
+  .extend({
+    period: payPeriodSchema,
+    members: z.array(
+      hourTotalsSchema.extend({
+        id: idSchema,
+        name: z.string(),
+        isLeaver: z.boolean(),
+        unapprovedCount: z.int().meta({ description: 'Closed entries with no flag.' }),
+        unresolvedCounts: unresolvedCountsSchema,
+      }),
+    ),
+    approvableEntryIds: z
+      .array(idSchema)
+      .meta({ description: 'Up to 1,000 closed entries with no flag that the caller can approve.' }),
+  })
+  .meta({ id: 'TeamTimesheets' });
