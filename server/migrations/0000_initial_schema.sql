@@ -9,7 +9,7 @@ CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-b
 CREATE TYPE "public"."notification_kind" AS ENUM('rota', 'leave', 'swap', 'time', 'task', 'announcement', 'expense', 'team');--> statement-breakpoint
 CREATE TYPE "public"."holiday_region" AS ENUM('england-and-wales', 'scotland', 'northern-ireland', 'ireland', 'none');--> statement-breakpoint
 CREATE TYPE "public"."role_preset" AS ENUM('owner', 'manager', 'staff');--> statement-breakpoint
-CREATE TYPE "public"."payroll_item_kind" AS ENUM('annualLeave', 'unpaidLeave', 'sickness', 'expense');--> statement-breakpoint
+CREATE TYPE "public"."payroll_item_kind" AS ENUM('annualLeave', 'unpaidLeave', 'otherLeave', 'sickness', 'expense');--> statement-breakpoint
 CREATE TYPE "public"."rota_week_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."swap_status" AS ENUM('offered', 'awaiting_manager', 'done', 'declined', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('open', 'done');--> statement-breakpoint
@@ -657,7 +657,7 @@ CREATE UNIQUE INDEX "branches_unique_name" ON "branches" USING btree ("org_id",l
 CREATE UNIQUE INDEX "roles_unique_name" ON "roles" USING btree ("org_id",lower(name));--> statement-breakpoint
 CREATE UNIQUE INDEX "patterns_unique_name" ON "patterns" USING btree ("branch_id",lower(name));--> statement-breakpoint
 CREATE INDEX "locked_entries_by_lock" ON "locked_entries" USING btree ("lock_id");--> statement-breakpoint
-CREATE INDEX "locked_entries_by_member" ON "locked_entries" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "locked_entries_by_member" ON "locked_entries" USING btree ("membership_id","pay_date","date");--> statement-breakpoint
 CREATE INDEX "locked_items_by_lock" ON "locked_items" USING btree ("lock_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "locked_items_paid_once" ON "locked_items" USING btree ("record_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "period_locks_one_in_force" ON "period_locks" USING btree ("org_id","start_date") WHERE unlocked_at is null;--> statement-breakpoint

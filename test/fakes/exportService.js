@@ -1,1 +1,1 @@
-export const createFakeExportService = () => ({});
+export const createFakeExportService = () => ({ shareCsv: jest.fn(), sharePdf: jest.fn() });

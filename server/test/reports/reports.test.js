@@ -3,7 +3,6 @@ import { createLeaveRequest, createSicknessEpisode } from '../factories/absences
 import { createDailyEntries, putPayRules } from '../factories/payroll.js';
 import { createDraftShift, createPublishedShift } from '../factories/shifts.js';
 import { createBranch, createContract, createMember, createTeam } from '../factories/teams.js';
-import { createTimeEntry } from '../factories/timeEntries.js';
 import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();

@@ -1,1 +1,5 @@
-export const reportRoutes = [];
+import { ReportsScreen } from './ReportsScreen';
+
+export const reportRoutes = [
+  { name: 'Reports', path: 'reports', component: ReportsScreen, anyPermission: ['reports.view'] },
+];

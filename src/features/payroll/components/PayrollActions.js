@@ -1,0 +1,44 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useState } from 'react';
+import { Button, ButtonRow } from '../../../components';
+import { formatCount } from '../../../lib/numberFormats';
+import { formatList, joinDetails } from '../../../lib/textFormats';
+import { ExportButton } from '../../exports';
+import { formatPayPeriod } from '../../payRules';
+import { getPayrollExportSource } from '../api/payrollRequests';
+import { LockSheet, UnlockSheet } from './LockSheets';
+
+/** `branch` is null for all branches. */
+export function PayrollActions({ summary, branch, checkCount }) {
+  const [openSheet, setOpenSheet] = useState(null);
+  const { period, branchNames, members, canLock, canUnlock } = summary;
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <ButtonRow>
+        {canLock && (
+          <Button variant="secondary" icon={Lock} label="Lock" onPress={() => setOpenSheet('lock')} />
+        )}
+        {canUnlock && (
+          <Button variant="secondary" icon={LockOpen} label="Unlock" onPress={() => setOpenSheet('unlock')} />
+        )}
+        {members.length > 0 && (
+          <ExportButton
+            isPrimary
+            title="Export payroll"
+            subtitle={joinDetails(formatPayPeriod(period), formatList(branchNames))}
+            source={getPayrollExportSource(period, branch)}
+            warning={
+              checkCount > 0 &&
+              `${formatCount(checkCount, 'thing')} still to check, so these figures may change.`
+            }
+          />
+        )}
+      </ButtonRow>
+      {openSheet === 'lock' && <LockSheet period={period} onClose={closeSheet} />}
+      {openSheet === 'unlock' && <UnlockSheet period={period} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { PAY_TOPICS } from '../../payRules';
+import { fetchPayroll, fetchPayrollChecks, lockPeriod, unlockPeriod } from '../api/payrollRequests';
+
+const payrollKeys = {
+  summary: (filter) => ['payroll', 'summary', filter],
+  checks: (filter) => ['payroll', 'checks', filter],
+};
+const mutationMeta = { topics: ['payroll'] };
+
+/** @param {{ date?: string, branchId: string | null }} filter */
+export function usePayrollQuery(filter) {
+  return useQuery({
+    queryKey: payrollKeys.summary(filter),
+    queryFn: () => fetchPayroll(filter),
+    meta: { topics: [...PAY_TOPICS, 'absences', 'expenses'] },
+  });
+}
+
+export function usePayrollChecksQuery(filter) {
+  return useQuery({
+    queryKey: payrollKeys.checks(filter),
+    queryFn: () => fetchPayrollChecks(filter),
+    meta: { topics: [...PAY_TOPICS, 'absences', 'rota'] },
+  });
+}
+
+export const useLockPeriodMutation = () => useMutation({ mutationFn: lockPeriod, meta: mutationMeta });
+
+export const useUnlockPeriodMutation = () => useMutation({ mutationFn: unlockPeriod, meta: mutationMeta });

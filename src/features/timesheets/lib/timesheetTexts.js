@@ -1,0 +1,29 @@
+import { formatDateWithYear } from '../../../lib/dateFormats';
+import { formatCount, formatHoursMinutes } from '../../../lib/numberFormats';
+import { joinDetails } from '../../../lib/textFormats';
+
+/** Such as `['1 open entry', '2 flags']`. */
+export function listUnresolvedTexts({ openEntry, flaggedEntry, amendment }) {
+  return [
+    openEntry > 0 && formatCount(openEntry, 'open entry', 'open entries'),
+    flaggedEntry > 0 && formatCount(flaggedEntry, 'flag'),
+    amendment > 0 && formatCount(amendment, 'amendment'),
+  ].filter(Boolean);
+}
+
+/** `1:00 daily and 4:00 weekly overtime`, or null when there is none. */
+function describeOvertimeKinds({ dailyOvertimeMinutes, weeklyOvertimeMinutes }) {
+  const parts = [
+    dailyOvertimeMinutes > 0 && `${formatHoursMinutes(dailyOvertimeMinutes)} daily`,
+    weeklyOvertimeMinutes > 0 && `${formatHoursMinutes(weeklyOvertimeMinutes)} weekly`,
+  ].filter(Boolean);
+  return parts.length > 0 ? `${parts.join(' and ')} overtime` : null;
+}
+
+export function describeEntryPay(entry, period) {
+  if (entry.isPaidLater) return 'Goes in a later pay period';
+  return joinDetails(
+    entry.date < period.startDate && formatDateWithYear(entry.date),
+    describeOvertimeKinds(entry),
+  );
+}

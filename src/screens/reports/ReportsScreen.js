@@ -1,0 +1,43 @@
+import { Screen, TopBar } from '../../components';
+import { useBranchPicker } from '../../features/branches';
+import { ExportButton } from '../../features/exports';
+import {
+  getReportExportSource,
+  ReportList,
+  useHoursReportQuery,
+  useRangePicker,
+} from '../../features/reports';
+
+export function ReportsScreen({ navigation }) {
+  const branchPicker = useBranchPicker({ allowsAll: true });
+  const { branch, branchId } = branchPicker;
+  const rangePicker = useRangePicker(branchId);
+  const { label, fromDate, toDate } = rangePicker.range;
+  const reportQuery = useHoursReportQuery({ fromDate, toDate, branchId });
+
+  return (
+    <Screen
+      isScrollable={false}
+      topBar={
+        <TopBar title="Reports" {...branchPicker.topBarProps}>
+          <ExportButton
+            title="Export report"
+            subtitle={label}
+            source={getReportExportSource(rangePicker.range, branch)}
+          />
+        </TopBar>
+      }
+    >
+      <ReportList
+        query={reportQuery}
+        rangeLabel={label}
+        onRangePress={rangePicker.openPicker}
+        onMemberPress={({ id }) =>
+          navigation.navigate('Timesheet', { membershipId: id, date: toDate, branchId: branch?.id })
+        }
+      />
+      {branchPicker.sheet}
+      {rangePicker.sheet}
+    </Screen>
+  );
+}
