@@ -12,5 +12,6 @@ export const browserFiles = {
     window.open(URL.createObjectURL(new Blob([bytes], { type: PDF_TYPE })));
   },
 
+  deletePickedFile() {},
   deleteDownloads() {},
 };

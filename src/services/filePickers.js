@@ -25,7 +25,7 @@ async function convertToJpeg(uri) {
 }
 
 /**
- * Opens a system picker. A picked `file` is `{ uri, name, type }`, and is always a JPEG or a PDF.
+ * Opens a system picker. A picked `file` is `{ uri, name, type, originalUri }`; `uri` is a JPEG or a PDF.
  *
  * @param {'camera' | 'library' | 'documents'} source
  * @returns {Promise<{ status: 'picked', file: object } | { status: 'cancelled' | 'denied' }>}
@@ -43,5 +43,5 @@ export async function pickFile(source) {
     mimeType === PDF_TYPE
       ? { uri, name, type: PDF_TYPE }
       : { uri: await convertToJpeg(uri), name, type: 'image/jpeg' };
-  return { status: 'picked', file };
+  return { status: 'picked', file: { ...file, originalUri: uri } };
 }

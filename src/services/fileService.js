@@ -7,6 +7,13 @@ import { PDF_TYPE, pickFile } from './filePickers';
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
+/** Deletes the copies that picking made in the app's cache directory, and never a file outside it. */
+function deletePickedFile({ uri, originalUri }) {
+  for (const file of [new File(uri), new File(originalUri)]) {
+    if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+  }
+}
+
 function deleteDownloads() {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
   if (directory.exists) directory.delete();
@@ -34,7 +41,8 @@ async function openPdf({ name, bytes }) {
 export const fileService = {
   pickFile,
   // React Native's `FormData` streams a `{ uri, name, type }` part from disk.
-  createUploadPart: async (file) => file,
+  createUploadPart: async ({ uri, name, type }) => ({ uri, name, type }),
+  deletePickedFile,
   openPdf,
   deleteDownloads,
 };

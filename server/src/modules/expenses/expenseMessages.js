@@ -9,7 +9,7 @@ export const formatCategory = ({ category }) => `${category[0].toUpperCase()}${c
 
 export const getExpensePath = (expense) => `/expenses/${expense.id}`;
 
-const formatSummary = (expense) => `${formatCategory(expense)}, ${formatDate(expense.date)}.`;
+const formatSummary = (expense) => `${formatCategory(expense)} · ${expense.note || formatDate(expense.date)}`;
 
 export function buildSubmissionMessage(expense, approverId) {
   return {

@@ -5,8 +5,8 @@ import { formatDateWithYear } from '../../../lib/dateFormats';
 import { FileRow } from '../../files';
 import { useDeleteDocumentMutation } from '../hooks/documentQueries';
 
-export function DocumentRow({ document: { id, title, file, uploadedDate, canDelete } }) {
-  const deleteMutation = useDeleteDocumentMutation();
+export function DocumentRow({ membershipId, document: { id, title, file, uploadedDate, canDelete } }) {
+  const deleteMutation = useDeleteDocumentMutation(membershipId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteDocument() {

@@ -17,7 +17,7 @@ export function MemberDocuments({ membershipId }) {
         {(documents) => (
           <RowGroup>
             {documents.map((document) => (
-              <DocumentRow key={document.id} document={document} />
+              <DocumentRow key={document.id} membershipId={membershipId} document={document} />
             ))}
             <ListRow
               aria-label="Add document"

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createDocument, deleteDocument, fetchDocuments } from '../api/documentRequests';
 
 const documentKeys = { list: (membershipId) => ['documents', membershipId] };
@@ -7,7 +7,34 @@ const meta = { topics: ['documents'] };
 export const useDocumentsQuery = (membershipId) =>
   useQuery({ queryKey: documentKeys.list(membershipId), queryFn: () => fetchDocuments(membershipId), meta });
 
-export const useCreateDocumentMutation = (membershipId) =>
-  useMutation({ mutationFn: (body) => createDocument(membershipId, body), meta });
+const omitDocument = (documents, documentId) => documents.filter(({ id }) => id !== documentId);
 
-export const useDeleteDocumentMutation = () => useMutation({ mutationFn: deleteDocument, meta });
+function updateCachedDocuments(queryClient, membershipId, updateDocuments) {
+  queryClient.setQueryData(
+    documentKeys.list(membershipId),
+    (documents) => documents && updateDocuments(documents),
+  );
+}
+
+export function useCreateDocumentMutation(membershipId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => createDocument(membershipId, body),
+    meta,
+    onSuccess: (document) =>
+      updateCachedDocuments(queryClient, membershipId, (documents) => [
+        document,
+        ...omitDocument(documents, document.id),
+      ]),
+  });
+}
+
+export function useDeleteDocumentMutation(membershipId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: deleteDocument,
+    meta,
+    onSuccess: (_data, documentId) =>
+      updateCachedDocuments(queryClient, membershipId, (documents) => omitDocument(documents, documentId)),
+  });
+}

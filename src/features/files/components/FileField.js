@@ -51,7 +51,9 @@ export function FileField({ control, name, label, hint, requiredMessage }) {
     name,
     rules: { required: missingFileMessage ?? false },
   });
-  const error = fieldState.invalid && missingFileMessage ? { message: missingFileMessage } : undefined;
+  const isErrorStale =
+    fieldState.error?.type === 'required' && fieldState.error.message !== missingFileMessage;
+  const error = isErrorStale ? undefined : fieldState.error;
   const displayedFile = field.value ?? pickedFile;
   const incompleteStatus = uploadError ? 'failed' : 'uploading';
 

@@ -8,7 +8,6 @@ export function useFileUpload({ onUploaded }) {
   const { files } = useServices();
   const [progress, setProgress] = useState(0);
   const abortControllerRef = useRef(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   const pickMutation = useMutation({ mutationFn: (source) => files.pickFile(source) });
   const uploadMutation = useMutation({
@@ -16,6 +15,14 @@ export function useFileUpload({ onUploaded }) {
       uploadFile(await files.createUploadPart(file), { signal, onProgress: setProgress }),
   });
   const pickedFile = pickMutation.data?.file;
+
+  useEffect(() => {
+    if (!pickedFile) return undefined;
+    return () => {
+      abortControllerRef.current.abort();
+      files.deletePickedFile(pickedFile);
+    };
+  }, [files, pickedFile]);
 
   function startUpload(file) {
     abortControllerRef.current = new AbortController();
@@ -34,7 +41,6 @@ export function useFileUpload({ onUploaded }) {
     pickFile: (source) => pickMutation.mutate(source, { onSuccess: ({ file }) => file && startUpload(file) }),
     retryUpload: () => startUpload(pickedFile),
     discardFile() {
-      abortControllerRef.current?.abort();
       pickMutation.reset();
       uploadMutation.reset();
     },

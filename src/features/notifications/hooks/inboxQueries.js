@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { PAGED_QUERY_OPTIONS } from '../../../api/pagination';
 import {
   fetchInboxPage,
@@ -22,6 +22,33 @@ export function useInboxQuery() {
 export const useUnreadCountQuery = () =>
   useQuery({ queryKey: notificationKeys.unreadCount, queryFn: fetchUnreadCount, meta });
 
-export const useMarkNotificationReadMutation = () => useMutation({ mutationFn: markNotificationRead, meta });
+/** The refetch after the mutation reverts this update when the request has failed. */
+function markCachedItemsRead(queryClient, isMatch) {
+  const markItem = (item) => (isMatch(item) ? { ...item, isRead: true } : item);
+  const markPage = (page) => ({ ...page, items: page.items.map(markItem) });
+  queryClient.setQueryData(
+    notificationKeys.inbox,
+    (inbox) => inbox && { ...inbox, pages: inbox.pages.map(markPage) },
+  );
+}
 
-export const useMarkInboxReadMutation = () => useMutation({ mutationFn: markInboxRead, meta });
+export function useMarkNotificationReadMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: markNotificationRead,
+    meta,
+    onMutate: (notificationId) => markCachedItemsRead(queryClient, ({ id }) => id === notificationId),
+  });
+}
+
+export function useMarkInboxReadMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: markInboxRead,
+    meta,
+    onMutate() {
+      markCachedItemsRead(queryClient, ({ isRead }) => !isRead);
+      queryClient.setQueryData(notificationKeys.unreadCount, 0);
+    },
+  });
+}
