@@ -45,3 +45,22 @@ test('several organisations', async ({ demo, server, openDevice }) => {
 test('password reset form', async ({ openDevice }) => {
   await saveScreenshot(await openDevice(null, '/reset-password'), 'account-reset-password');
 });
+
+test('one-time codes', async ({ demo, openDevice }) => {
+  const page = await openDevice(demo.members.grace, `/members/${demo.members.tom.id}`);
+  await pressButton(page, /^Forgotten password/);
+  await saveScreenshot(page, 'codes-reset-intro');
+  await pressButton(page, 'Get code');
+  await getText(page, 'Share code').waitFor();
+  await saveScreenshot(page, 'codes-reset');
+
+  await page.goto('/team');
+  await pressButton(page, 'Search staff');
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('Owen');
+  await pressButton(page, /^Owen/);
+  await pressButton(page, 'Invite');
+  await saveScreenshot(page, 'codes-personal-intro');
+  await pressButton(page, 'Get code');
+  await getText(page, 'Share link').waitFor();
+  await saveScreenshot(page, 'codes-personal');
+});

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { writeStoredEvents } from '../../src/features/clock/lib/eventStorage';
 import { buildProfileWithoutMembership, ORGANISATION_OPTIONS } from '../factories/organisations';
 import { buildOwnerProfile, buildProfile } from '../factories/profiles';
 import { getFakeSocket } from '../fakes/socket';
@@ -70,4 +71,28 @@ it('switches to another membership', async () => {
   await pressButton('Switch, Harbour Café');
 
   expect(await screen.findByText(/Your week will appear here/)).toBeVisible();
+});
+
+it('resends a waiting clock event before leaving the organisation', async () => {
+  await writeStoredEvents([
+    {
+      eventId: 'event-1',
+      entryId: 'entry-1',
+      membershipId: 'member-1',
+      sequence: 1,
+      type: 'clockOut',
+      occurredAt: '2027-01-12T09:00:00.000Z',
+      offline: true,
+    },
+  ]);
+  apiMock.onPost('/time/clock-out').networkError();
+  await renderApp({ path: '/organisations' });
+  await screen.findByText(/is saved on this phone/);
+  await pressButton('Leave Corner Pharmacy');
+  apiMock.resetHistory();
+
+  await pressButton('Leave');
+
+  const writeRequests = apiMock.history.filter(({ method }) => method !== 'get');
+  expect(writeRequests.map(({ url }) => url)).toEqual(['/time/clock-out', '/account/membership']);
 });

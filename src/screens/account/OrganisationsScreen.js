@@ -1,4 +1,5 @@
 import { Screen, SectionHeader, TopBar } from '../../components';
+import { UnsentEventsBanner } from '../../features/clock';
 import { AddOrganisationRows, LeaveOrganisationControl, MembershipList } from '../../features/organisations';
 
 export function OrganisationsScreen() {
@@ -8,6 +9,7 @@ export function OrganisationsScreen() {
       topBar={<TopBar title="Your organisations" />}
       footer={<LeaveOrganisationControl />}
     >
+      <UnsentEventsBanner />
       <MembershipList />
       <SectionHeader title="Add another" />
       <AddOrganisationRows />

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { FormIntro, FormScreen, showToast } from '../../components';
+import { UnsentEventsBanner } from '../../features/clock';
 import { CodeField, extractCode } from '../../features/codes';
 import { useJoinOrganisationMutation } from '../../features/joinCodes';
 
@@ -14,7 +15,13 @@ export function JoinScreen({ route }) {
   }
 
   return (
-    <FormScreen form={form} title="Join with a code" submitLabel="Join" onSubmit={joinOrganisation}>
+    <FormScreen
+      form={form}
+      title="Join with a code"
+      submitLabel="Join"
+      notice={<UnsentEventsBanner />}
+      onSubmit={joinOrganisation}
+    >
       <FormIntro
         title="Join your team"
         message={

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { AppText, FormSheet, PasswordField, showToast } from '../../../components';
+import { UnsentEventsBanner } from '../../clock';
 import { useDeleteAccountMutation } from '../hooks/accountMutations';
 
 export function DeleteAccountSheet({ onClose }) {
@@ -18,6 +19,7 @@ export function DeleteAccountSheet({ onClose }) {
       subtitle="This can't be undone"
       submitLabel="Delete my account"
       submitVariant="danger"
+      notice={<UnsentEventsBanner />}
       onSubmit={deleteAccount}
       onClose={onClose}
     >

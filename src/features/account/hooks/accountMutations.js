@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useDispatch } from 'react-redux';
 import { clearTokens } from '../../../store/authSessionSlice';
+import { useFlushClockQueue } from '../../clock';
 import { setCachedProfile, useStartSessionMutation } from '../../session';
 import {
   changePassword,
@@ -21,8 +22,10 @@ export function useSaveAccountMutation() {
 
 export function useDeleteAccountMutation() {
   const dispatch = useDispatch();
+  const flushClockQueue = useFlushClockQueue();
   return useMutation({
     async mutationFn(body) {
+      await flushClockQueue();
       await deleteAccount(body);
     },
     onSuccess: () => dispatch(clearTokens()),

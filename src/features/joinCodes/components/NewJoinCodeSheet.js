@@ -48,6 +48,7 @@ export function NewJoinCodeSheet({ onCreated, onClose }) {
       title="New join code"
       subtitle="One code works for any number of people"
       submitLabel="Create code"
+      isSubmitDisabled={!rolesQuery.data}
       notice={
         grantsUncheckedAccess && (
           <Banner

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, ConfirmSheet } from '../../../components';
+import { UnsentEventsBanner } from '../../clock';
 import { useProfile } from '../../session';
 import { useLeaveOrganisationMutation } from '../hooks/membershipMutations';
 
@@ -38,7 +39,9 @@ export function LeaveOrganisationControl() {
           {...sheetTexts}
           onConfirm={leaveMutation.mutateAsync}
           onClose={() => setIsConfirming(false)}
-        ></ConfirmSheet>
+        >
+          <UnsentEventsBanner />
+        </ConfirmSheet>
       )}
     </>
   );

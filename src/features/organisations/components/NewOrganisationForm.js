@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { AppText, FormScreen, SectionHeader, TextField } from '../../../components';
 import { BranchPositionFields } from '../../branches';
+import { UnsentEventsBanner } from '../../clock';
 import { useCreateOrganisationMutation } from '../hooks/membershipMutations';
 import { OrganisationFields } from './OrganisationFields';
 
@@ -21,6 +22,7 @@ export function NewOrganisationForm({ options }) {
       form={form}
       title="Create organisation"
       submitLabel="Create organisation"
+      notice={<UnsentEventsBanner />}
       onSubmit={createMutation.mutateAsync}
     >
       <OrganisationFields control={form.control} options={options} />
