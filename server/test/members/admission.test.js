@@ -51,6 +51,15 @@ describe('POST /members/:id/decline', () => {
     expect(await findInDirectory(applicant)).toBeUndefined();
   });
 
+  it('prevents reinstating a first-time applicant', async () => {
+    await postDecision(applicant, 'decline');
+
+    expect(await postDecision(applicant, 'reinstate')).toMatchObject({
+      status: 409,
+      body: { code: 'never_admitted' },
+    });
+  });
+
   it('keeps a rejoining member in former staff', async () => {
     const formerMember = await createMember(team, { status: 'pending', removedAt: new Date('2026-06-01') });
 

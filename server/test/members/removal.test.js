@@ -9,6 +9,7 @@ import { timeEntries } from '../../src/db/schema/timeEntries.js';
 import { createLeaveRequest } from '../factories/absences.js';
 import { insertRow } from '../factories/rows.js';
 import { createPublishedShift } from '../factories/shifts.js';
+import { createSwapOffer } from '../factories/swaps.js';
 import { createMember, createTeam } from '../factories/teams.js';
 import { createTimeEntry } from '../factories/timeEntries.js';
 import { setUpServer } from '../support/setUpServer.js';
@@ -69,19 +70,9 @@ describe('POST /members/:id/remove', () => {
   });
 
   it('cancels a swap that was offered to the member', async () => {
-    const shift = await createPublishedShift(team, { membershipId: team.manager.id });
-    const swap = await insertRow(server, swapRequests, {
-      orgId: team.organisation.id,
-      fromMembershipId: team.manager.id,
-      toMembershipId: team.staff.id,
-      fromShiftId: shift.id,
-      fromShift: shift,
-      approvalBranchIds: [],
-      status: 'offered',
-      createdAt: server.context.getCurrentTime(),
-    });
+    const { swap, colleague } = await createSwapOffer(team);
 
-    await postRemoval(team.staff);
+    await postRemoval(colleague);
 
     expect(await reloadRow(swapRequests, swap)).toMatchObject({ status: 'cancelled' });
   });

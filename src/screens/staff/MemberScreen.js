@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ListPlaceholder, Placeholder, QueryView, Screen, TopBar } from '../../components';
 import { MemberContracts } from '../../features/contracts';
+import { MemberDocuments } from '../../features/documents';
 import {
   MemberDetails,
   MemberDetailsSheet,
@@ -52,6 +53,7 @@ function MemberProfile({ member, isOwn }) {
       {showsRecords && (
         <>
           <MemberContracts member={member} />
+          <MemberDocuments membershipId={member.id} />
         </>
       )}
       {member.canEditAccess && <MemberAccessSection member={member} />}
@@ -68,7 +70,10 @@ export function MemberScreen({ route }) {
   const isOwn = membershipId === ownMembershipId;
 
   return (
-    <Screen isRefreshable topBar={<TopBar title={isOwn ? 'My profile' : 'Profile'} />}>
+    <Screen
+      isRefreshable
+      topBar={<TopBar title={isOwn ? 'My profile' : (memberQuery.data?.name ?? 'Profile')} />}
+    >
       <QueryView query={memberQuery} placeholder={PLACEHOLDER}>
         {(member) => <MemberProfile member={member} isOwn={isOwn} />}
       </QueryView>

@@ -20,7 +20,6 @@ import {
   searchMembers,
   useDirectoryQuery,
 } from '../../features/members';
-import { useHasPermission } from '../../features/session';
 import { TodayOverview } from '../../features/timeEntries';
 import { AddPeopleButtons } from './AddPeopleButtons';
 
@@ -50,8 +49,6 @@ function SearchResults({ query, members }) {
 }
 
 function Directory({ query, members, branchId }) {
-  const canApproveTime = useHasPermission('time.approve');
-  const canViewStaff = useHasPermission('staff.view');
   const [selectedStatus, setSelectedStatus] = useState('active');
   const filterByStatus = (status) => members.filter((member) => member.status === status);
   const formerCount = filterByStatus('removed').length;
@@ -67,7 +64,7 @@ function Directory({ query, members, branchId }) {
       renderItem={renderMember}
       header={
         <>
-          {(canApproveTime || canViewStaff) && <TodayOverview branchId={branchId} />}
+          <TodayOverview branchId={branchId} />
           <JoinRequests applicants={filterByStatus('pending')} />
           <SectionHeader title="Staff" />
           <AddPeopleButtons branchId={branchId} />

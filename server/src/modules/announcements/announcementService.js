@@ -1,32 +1,15 @@
-import { and, arrayContains, eq, isNotNull, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { announcementReads, announcements } from '../../db/schema/announcements.js';
-import { memberships } from '../../db/schema/memberships.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createForbiddenError } from '../../lib/errors.js';
 import { getFirstName } from '../../lib/formatting.js';
 import { broadcastToManagers, broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { requireAssignableBranches } from '../members/memberBranches.js';
+import { listAccountHolderIds } from '../members/memberLookup.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
 import { getAnnouncement } from './announcementLookup.js';
 import { canDeleteAnnouncement } from './announcementRules.js';
 import { getFeedItem } from './feedService.js';
-
-/** Lists the other active members who have an account, at `branchId` or, when it is null, at any branch. */
-async function listRecipientIds(tx, actor, branchId) {
-  const recipients = await tx.db
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.orgId, actor.orgId),
-        eq(memberships.status, 'active'),
-        isNotNull(memberships.userId),
-        ne(memberships.id, actor.membershipId),
-        branchId ? arrayContains(memberships.branchIds, [branchId]) : undefined,
-      ),
-    );
-  return recipients.map(({ id }) => id);
-}
 
 export function createAnnouncement(context, actor, { branchId, body }) {
   return runTransaction(context, async (tx) => {
@@ -42,7 +25,8 @@ export function createAnnouncement(context, actor, { branchId, body }) {
       })
       .returning({ id: announcements.id });
 
-    const recipientIds = await listRecipientIds(tx, actor, branchId);
+    const audienceIds = await listAccountHolderIds(tx, actor.orgId, branchId && [branchId]);
+    const recipientIds = audienceIds.filter((membershipId) => membershipId !== actor.membershipId);
     if (recipientIds.length > 0) {
       await tx.db
         .insert(announcementReads)

@@ -34,6 +34,16 @@ async function activateMembership(tx, member, actor) {
   broadcastToOrganisation(tx, member.orgId, ['members']);
 }
 
+function restoreMembership(tx, member, actor) {
+  if (!member.removedAt) {
+    throw createConflictError(
+      'never_admitted',
+      `${member.name} was never on the team, so they need to ask to join again.`,
+    );
+  }
+  return activateMembership(tx, member, actor);
+}
+
 function changeStatus(context, actor, membershipId, { expectedStatus, applyChange }) {
   return runTransaction(context, async (tx) => {
     const member = await lockMemberAndOwners(tx, actor.orgId, membershipId);
@@ -58,4 +68,4 @@ export const removeMember = (context, actor, membershipId) =>
   changeStatus(context, actor, membershipId, { expectedStatus: 'active', applyChange: endMembership });
 
 export const reinstateMember = (context, actor, membershipId) =>
-  changeStatus(context, actor, membershipId, { expectedStatus: 'removed', applyChange: activateMembership });
+  changeStatus(context, actor, membershipId, { expectedStatus: 'removed', applyChange: restoreMembership });

@@ -1,5 +1,5 @@
 // Membership queries that other modules share.
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { memberships } from '../../db/schema/memberships.js';
 import { roles } from '../../db/schema/organisations.js';
 import { defineStatement } from '../../db/statements.js';
@@ -59,6 +59,22 @@ export async function getMemberWithRole(context, orgId, membershipId) {
   );
   if (!member) throw createNotFoundError('person');
   return member;
+}
+
+/** Lists the active members who have an account, at any of `branchIds` or, when it is null, at any branch. */
+export async function listAccountHolderIds(context, orgId, branchIds) {
+  const rows = await context.db
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.orgId, orgId),
+        eq(memberships.status, 'active'),
+        isNotNull(memberships.userId),
+        branchIds ? arrayOverlaps(memberships.branchIds, branchIds) : undefined,
+      ),
+    );
+  return rows.map(({ id }) => id);
 }
 
 /** Lists the active members other than `actor` who hold `permission` at any of `branchIds`. */

@@ -32,7 +32,7 @@ function listAllowedActions(actor, member) {
     canEditDetails: canManage,
     canEditAccess: hasPermission(actor, 'org.admin') && canGrantRole(actor, member.role),
     canRemove: canManage && isActive && member.id !== actor.membershipId,
-    canReinstate: canManage && member.status === 'removed',
+    canReinstate: canManage && member.status === 'removed' && member.removedAt !== null,
     canIssuePersonalCode: canManage && isActive && member.linkedAt === null,
     canIssueResetCode: actor.isOwner && isActive && member.userId !== null && !isOwnerRole(member.role),
   };

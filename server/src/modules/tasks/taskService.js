@@ -10,9 +10,9 @@ import {
 import { formatDate, getFirstName } from '../../lib/formatting.js';
 import { requireBranchPermission } from '../../lib/permissions.js';
 import { toInstant } from '../../lib/timeZones.js';
-import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
+import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { requireAssignableBranches } from '../members/memberBranches.js';
-import { getMember } from '../members/memberLookup.js';
+import { getMember, listAccountHolderIds } from '../members/memberLookup.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
 import { getTask } from './taskLookup.js';
 import { canEditTask, canViewTask, mergeChecklist } from './taskRules.js';
@@ -48,10 +48,25 @@ async function lockTask(tx, actor, taskId, isAllowed) {
   return task;
 }
 
-async function setTaskValues(tx, actor, taskId, values) {
-  await tx.db.update(tasks).set(values).where(eq(tasks.id, taskId));
-  broadcastToOrganisation(tx, actor.orgId, ['tasks']);
-  return getTask(tx, actor, taskId);
+/** Reaches everyone who can view any of `taskStates`: the task before and after the change. */
+async function broadcastTaskChange(tx, actor, taskStates) {
+  const branchMemberIds = await listAccountHolderIds(
+    tx,
+    actor.orgId,
+    taskStates.map((task) => task.branchId),
+  );
+  broadcastToManagers(
+    tx,
+    actor.orgId,
+    ['tasks'],
+    [...branchMemberIds, ...taskStates.map((task) => task.ownerId)],
+  );
+}
+
+async function setTaskValues(tx, actor, storedTask, values) {
+  const [task] = await tx.db.update(tasks).set(values).where(eq(tasks.id, storedTask.id)).returning();
+  await broadcastTaskChange(tx, actor, [storedTask, task]);
+  return getTask(tx, actor, task.id);
 }
 
 async function notifyColleague(tx, actor, task, message) {
@@ -79,7 +94,7 @@ export function createTask(context, actor, values) {
         createdAt: tx.getCurrentTime(),
       })
       .returning({ id: tasks.id });
-    broadcastToOrganisation(tx, actor.orgId, ['tasks']);
+    await broadcastTaskChange(tx, actor, [values]);
 
     const task = await getTask(tx, actor, id);
     await notifyNewOwner(tx, actor, task);
@@ -98,7 +113,7 @@ export function updateTask(context, actor, taskId, values) {
     const task = await setTaskValues(
       tx,
       actor,
-      taskId,
+      storedTask,
       buildColumnValues(actor, values, storedTask.checklist),
     );
     if (hasNewOwner) {
@@ -120,7 +135,7 @@ export function setChecklistItemDone(context, actor, { taskId, itemId, done }) {
       );
     }
     const checklist = storedTask.checklist.map((item) => (item.id === itemId ? { ...item, done } : item));
-    return setTaskValues(tx, actor, taskId, { checklist });
+    return setTaskValues(tx, actor, storedTask, { checklist });
   });
 }
 
@@ -129,14 +144,14 @@ export function setTaskStatus(context, actor, taskId, status) {
     const storedTask = await lockTask(tx, actor, taskId, canViewTask);
     if (status === storedTask.status) return getTask(tx, actor, taskId);
     if (status === 'open')
-      return setTaskValues(tx, actor, taskId, { status, completedAt: null, completedById: null });
+      return setTaskValues(tx, actor, storedTask, { status, completedAt: null, completedById: null });
 
     await notifyColleague(tx, actor, storedTask, {
       membershipId: storedTask.authorId,
       title: `${getFirstName(actor.name)} finished a task`,
       body: storedTask.title,
     });
-    return setTaskValues(tx, actor, taskId, {
+    return setTaskValues(tx, actor, storedTask, {
       status,
       completedAt: tx.getCurrentTime(),
       completedById: actor.membershipId,
@@ -146,8 +161,8 @@ export function setTaskStatus(context, actor, taskId, status) {
 
 export function deleteTask(context, actor, taskId) {
   return runTransaction(context, async (tx) => {
-    await lockTask(tx, actor, taskId, canEditTask);
+    const storedTask = await lockTask(tx, actor, taskId, canEditTask);
     await tx.db.delete(tasks).where(eq(tasks.id, taskId));
-    broadcastToOrganisation(tx, actor.orgId, ['tasks']);
+    await broadcastTaskChange(tx, actor, [storedTask]);
   });
 }

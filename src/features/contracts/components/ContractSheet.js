@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import {
   Button,
-  ChipsField,
   Columns,
   ConfirmSheet,
   DateField,
@@ -13,8 +12,9 @@ import {
   SwitchField,
   TextField,
 } from '../../../components';
-import { formatDateWithYear, WEEKDAYS } from '../../../lib/dateFormats';
+import { formatDateWithYear } from '../../../lib/dateFormats';
 import { useDeleteContractMutation, useSaveContractMutation } from '../hooks/contractQueries';
+import { WorkingWeekdaysField } from './WorkingWeekdaysField';
 
 function buildFormValues({
   startDate,
@@ -102,15 +102,7 @@ export function ContractSheet({ member, contract, canEditRate, onClose }) {
             inputMode="decimal"
           />
         )}
-        <ChipsField
-          isMultiple
-          control={control}
-          name="workingWeekdays"
-          label="Working days"
-          hint="Leave is counted on these days."
-          requiredMessage="Choose at least one day."
-          options={WEEKDAYS}
-        />
+        <WorkingWeekdaysField control={control} />
         <RowGroup>
           <SwitchField
             control={control}

@@ -22,6 +22,7 @@ export function AddStaffForm({ initialBranchId, onAdded }) {
     <FormScreen form={form} title="Add staff" submitLabel="Continue" onSubmit={previewNames}>
       <TextField
         multiline
+        rows={10}
         control={form.control}
         name="names"
         label="Names, one on each line"

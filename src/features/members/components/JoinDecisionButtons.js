@@ -8,11 +8,14 @@ export function JoinDecisionButtons({ member }) {
   const declineMutation = useDeclineJoinRequestMutation();
   const [isConfirmingDecline, setIsConfirmingDecline] = useState(false);
 
-  function admitMember() {
-    admitMutation.mutate(member.id, {
-      onSuccess: () => showToast(`${getFirstName(member.name)} is on the team`),
-      onError: showErrorToast,
-    });
+  // Admission unmounts these buttons, which would drop the callbacks of `mutate`.
+  async function admitMember() {
+    try {
+      await admitMutation.mutateAsync(member.id);
+      showToast(`${getFirstName(member.name)} is on the team`);
+    } catch (error) {
+      showErrorToast(error);
+    }
   }
 
   async function declineMember() {

@@ -1,6 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner, ChipsField, FormSheet, Placeholder, QueryView, showToast } from '../../../components';
-import { useRolesQuery } from '../../roles';
+import { summarizePermissions, useRolesQuery } from '../../roles';
 import { useSaveMemberAccessMutation } from '../hooks/memberQueries';
 import { useBranchOptions } from '../../branches';
 
@@ -14,8 +14,8 @@ export function MemberAccessSheet({ member, onClose }) {
   const saveMutation = useSaveMemberAccessMutation();
   const { control } = form;
   const roleId = useWatch({ control, name: 'roleId' });
-  const isNewOwner =
-    roleId !== member.roleId && rolesQuery.data?.find(({ id }) => id === roleId)?.preset === 'owner';
+  const role = rolesQuery.data?.find(({ id }) => id === roleId);
+  const isNewOwner = roleId !== member.roleId && role?.preset === 'owner';
 
   async function saveAccess(values) {
     await saveMutation.mutateAsync({ ...values, id: member.id });
@@ -38,7 +38,13 @@ export function MemberAccessSheet({ member, onClose }) {
     >
       <QueryView query={rolesQuery} placeholder={<Placeholder height={64} />}>
         {(roles) => (
-          <ChipsField control={control} name="roleId" label="Role" options={listRoleOptions(roles)} />
+          <ChipsField
+            control={control}
+            name="roleId"
+            label="Role"
+            hint={role && summarizePermissions(role.permissions)}
+            options={listRoleOptions(roles)}
+          />
         )}
       </QueryView>
       <ChipsField

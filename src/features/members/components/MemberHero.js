@@ -2,21 +2,24 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Columns, HeroCard, MemberAvatar } from '../../../components';
-import { formatList, joinDetails } from '../../../lib/textFormats';
+import { formatList } from '../../../lib/textFormats';
 import { openDialler, openEmailDraft } from '../lib/contactLinks';
 
 export function MemberHero({ member, isOwn }) {
   const { phone, email } = member.details ?? {};
   return (
-    <HeroCard>
+    <HeroCard hasWatermark={false}>
       <View style={styles.identity}>
         <MemberAvatar name={member.name} size={64} />
         <View style={styles.texts}>
+          <AppText variant="captionStrong" color="onHero">
+            {member.roleName}
+          </AppText>
           <AppText variant="subtitle" color="onHero">
             {member.name}
           </AppText>
           <AppText variant="caption" color="onHero">
-            {joinDetails(member.roleName, formatList(member.branchNames))}
+            {formatList(member.branchNames)}
           </AppText>
         </View>
       </View>
@@ -42,5 +45,5 @@ export function MemberHero({ member, isOwn }) {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1, gap: 2, paddingRight: 24 },
+  texts: { flex: 1, paddingRight: 32 },
 });

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { removeListItem } from '../../../api/listCache';
 import {
   addMembers,
   admitMember,
@@ -42,6 +43,19 @@ function useProfileMutation(mutationFn) {
   });
 }
 
+/** `mutate` takes a membership id. On success the cached directory shows `status` before it is refetched. */
+function useStatusMutation(mutationFn, status, topics = meta.topics) {
+  const queryClient = useQueryClient();
+
+  function setCachedStatus(_data, membershipId) {
+    const updateMember = (member) =>
+      member.id === membershipId ? { ...member, status, canAdmit: false } : member;
+    queryClient.setQueryData(memberKeys.list, (members) => members?.map(updateMember));
+  }
+
+  return useMutation({ mutationFn, meta: { topics }, onSuccess: setCachedStatus });
+}
+
 export const useSaveMemberDetailsMutation = () => useProfileMutation(saveMemberDetails);
 
 export const useSaveMemberAccessMutation = () => useProfileMutation(saveMemberAccess);
@@ -50,14 +64,18 @@ export const usePreviewNameListMutation = () => useMutation({ mutationFn: previe
 
 export const useAddMembersMutation = () => useMutation({ mutationFn: addMembers, meta });
 
-export const useApproveJoinRequestMutation = () => useMutation({ mutationFn: admitMember, meta });
+export const useApproveJoinRequestMutation = () => useStatusMutation(admitMember, 'active');
 
-export const useDeclineJoinRequestMutation = () => useMutation({ mutationFn: declineMember, meta });
+export const useReinstateMemberMutation = () => useStatusMutation(reinstateMember, 'active');
 
 export const useRemoveMemberMutation = () =>
-  useMutation({
-    mutationFn: removeMember,
-    meta: { topics: ['members', 'rota', 'absences', 'swaps', 'time'] },
-  });
+  useStatusMutation(removeMember, 'removed', ['members', 'rota', 'absences', 'swaps', 'time']);
 
-export const useReinstateMemberMutation = () => useMutation({ mutationFn: reinstateMember, meta });
+export function useDeclineJoinRequestMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: declineMember,
+    meta,
+    onSuccess: (_data, membershipId) => removeListItem(queryClient, memberKeys.list, membershipId),
+  });
+}

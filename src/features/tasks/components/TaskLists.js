@@ -34,7 +34,7 @@ function TaskList({ query, selectTasks, empty }) {
 }
 
 export function OpenTaskList({ branchId, ownerId, due }) {
-  const message = ownerId ? 'Tasks that you add or are given appear here.' : "The team's tasks appear here.";
+  const message = ownerId ? 'Your own tasks appear here.' : "The team's tasks appear here.";
   return (
     <TaskList
       query={useOpenTasksQuery()}
