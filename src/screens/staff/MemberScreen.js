@@ -11,6 +11,7 @@ import {
   RemoveMemberButton,
   useMemberQuery,
 } from '../../features/members';
+import { MemberStatistics } from '../../features/reports';
 import { useProfile } from '../../features/session';
 import { MemberAccessSection } from './MemberAccessSection';
 import { MemberInviteRow } from './MemberInviteRow';
@@ -49,6 +50,7 @@ function MemberProfile({ member, isOwn }) {
       {member.status !== 'active' && <MemberStatusCard member={member} />}
       {member.canIssuePersonalCode && <MemberInviteRow member={member} />}
       {hasBeenActive && !isOwn && <MemberRecordLinks membershipId={member.id} />}
+      {showsRecords && <MemberStatistics membershipId={member.id} />}
       {member.details && <DetailsSection member={member} isOwn={isOwn} />}
       {showsRecords && (
         <>
