@@ -1,0 +1,9 @@
+export { ApproverActions } from './components/ApproverActions';
+export { LeaveChangeButtons } from './components/LeaveChangeButtons';
+export { LeaveDecisionButtons } from './components/LeaveDecisionButtons';
+export { LeaveDetail } from './components/LeaveDetail';
+export { LeaveForm } from './components/LeaveForm';
+export { LeaveOverview } from './components/LeaveOverview';
+export { ProposalButtons } from './components/ProposalButtons';
+export { TeamBalances } from './components/TeamBalances';
+export { useLeaveRequestQuery } from './hooks/leaveQueries';
