@@ -6,7 +6,7 @@ import { EmptyWeek, RotaGrid, useRotaWeekQuery, WeekHeader } from '../../feature
 import { RotaFrame } from './RotaFrame';
 
 const EMPTY_TEXTS_BY_STATUS = {
-  draft: { title: 'Not published yet', message: "We'll tell you as soon as you have shifts this week." },
+  draft: { title: 'Not published yet', message: "We'll tell you when your shifts are ready." },
   published: { title: 'No shifts this week', message: 'Nobody is on the rota at this branch.' },
 };
 

@@ -50,9 +50,15 @@ export function PatternForm({ branchId, pattern, onDone }) {
       form={form}
       title={pattern ? 'Edit pattern' : 'New pattern'}
       subtitle={branch?.name}
-      // The form is reset so that leaving a deleted pattern does not ask about unsaved changes.
+      // The form is marked clean so that leaving a deleted pattern does not ask about unsaved changes.
       topBarActions={
-        pattern && <DeletePatternButton pattern={pattern} onConfirm={() => form.reset()} onDeleted={onDone} />
+        pattern && (
+          <DeletePatternButton
+            pattern={pattern}
+            onConfirm={() => form.reset(form.getValues())}
+            onDeleted={onDone}
+          />
+        )
       }
       notice={
         excessShiftCount > 0 && (

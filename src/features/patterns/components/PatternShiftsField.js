@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Button, ChipBar, FieldMessage, SectionHeader } from '../../../components';
+import { Button, ChipBar, SectionHeader } from '../../../components';
 import { formatCount } from '../../../lib/numberFormats';
 import { buildNewShift, WeekdayGrid } from '../../rota';
 import { appendShifts } from '../lib/patternFormValues';
@@ -48,7 +48,6 @@ export function PatternShiftsField({ control, branchId, members }) {
     <>
       <SectionHeader title="Shifts" detail={formatCount(weekShifts.length, 'shift')} />
       {weekCount > 1 && <ChipBar options={weekOptions} value={weekIndex} onChange={setSelectedWeekIndex} />}
-      {weekShifts.length === 0 && <FieldMessage hint="Tap a space in someone's row to add a shift." />}
       {weekShifts.length === 0 && previousWeekShifts.length > 0 && (
         <Button
           isCompact

@@ -34,6 +34,6 @@ export function DayNotes({ days, shortfalls, onDayPress }) {
 
 const styles = StyleSheet.create({
   notes: { marginTop: -10, marginBottom: -3 },
-  content: { gap: 6, paddingHorizontal: 10 },
+  content: { gap: 6, paddingHorizontal: 8 },
   note: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

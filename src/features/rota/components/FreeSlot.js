@@ -1,11 +1,13 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
-import { createStyleHook, PRESSED_STYLE } from '../../../theme';
+import { createStyleHook, PRESSED_STYLE, useTheme } from '../../../theme';
 import { TILE_GAP } from '../lib/gridLayout';
 import { MarkerTile } from './GridTiles';
 
 /** The part of a cell below its shifts. It shows the cell's markers, and adds a shift through `onPress(cell)`. */
-export function FreeSlot({ cell, onPress }) {
+export function FreeSlot({ cell, showsAddIcon, onPress }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const label = [cell.label, ...cell.markers.map(({ description }) => description)].join(', ');
   const markerTiles = cell.markers.map((marker, markerIndex) => (
     <MarkerTile key={markerIndex} marker={marker} />
@@ -28,11 +30,23 @@ export function FreeSlot({ cell, onPress }) {
       style={({ pressed }) => [styles.slot, pressed && styles.pressed]}
     >
       {markerTiles}
+      {showsAddIcon && (
+        <View style={styles.addIcon}>
+          <Plus size={14} color={colors.controlBorder} />
+        </View>
+      )}
     </Pressable>
   );
 }
 
-const useStyles = createStyleHook(({ tones, radii }) => ({
+const useStyles = createStyleHook(({ colors, tones, radii }) => ({
   slot: { flex: 1, gap: TILE_GAP, borderRadius: radii.shift },
+  addIcon: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.shift,
+    backgroundColor: colors.background,
+  },
   pressed: { ...PRESSED_STYLE, backgroundColor: tones.brand.fill },
 }));

@@ -22,7 +22,7 @@ function describeShift(cell, shift) {
 }
 
 /** Without `onCellPress`, no shift can be added to the cell. */
-export function GridCell({ cell, hasFreeSlot, onShiftPress, onCellPress }) {
+export function GridCell({ cell, hasFreeSlot, showsAddIcon, onShiftPress, onCellPress }) {
   return (
     <View style={styles.cell}>
       {cell.shifts.map((shift) => (
@@ -35,7 +35,7 @@ export function GridCell({ cell, hasFreeSlot, onShiftPress, onCellPress }) {
           <ShiftTile shift={shift} />
         </Touchable>
       ))}
-      {hasFreeSlot && <FreeSlot cell={cell} onPress={onCellPress} />}
+      {hasFreeSlot && <FreeSlot cell={cell} showsAddIcon={showsAddIcon} onPress={onCellPress} />}
     </View>
   );
 }

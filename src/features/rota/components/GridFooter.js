@@ -3,8 +3,8 @@ import { AppText, StatusLabel } from '../../../components';
 import { getCoolTone, GUTTER } from '../../../theme';
 import { needsCover } from '../lib/shiftStates';
 
-/** The key to the tones of `shifts`, followed by `children`. */
-export function GridFooter({ shifts, canEdit, children }) {
+/** The key to the tones of `shifts`. */
+export function GridFooter({ shifts, canEdit }) {
   const roleLabels = [...new Set(shifts.map((shift) => shift.label))].filter(Boolean).sort();
 
   return (
@@ -20,7 +20,6 @@ export function GridFooter({ shifts, canEdit, children }) {
           Tap a space to add a shift, or hold a shift to move it. Dashed shifts aren't published yet.
         </AppText>
       )}
-      {children}
     </View>
   );
 }

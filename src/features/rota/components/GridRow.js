@@ -10,7 +10,7 @@ import { RowHeader } from './RowHeader';
 const arePropsEqual = (previousProps, nextProps) =>
   replaceEqualDeep(previousProps, nextProps) === previousProps;
 
-export const GridRow = memo(function GridRow({ row, onShiftPress, onCellPress }) {
+export const GridRow = memo(function GridRow({ row, showsAddIcons, onShiftPress, onCellPress }) {
   const styles = useStyles();
   return (
     <View style={[styles.row, { height: row.height }]}>
@@ -21,6 +21,7 @@ export const GridRow = memo(function GridRow({ row, onShiftPress, onCellPress })
           key={cell.weekday}
           cell={cell}
           hasFreeSlot={cell.shifts.length < row.tileCount}
+          showsAddIcon={showsAddIcons}
           onShiftPress={onShiftPress}
           onCellPress={row.isAssignable ? onCellPress : undefined}
         />

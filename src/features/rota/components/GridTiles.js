@@ -30,7 +30,7 @@ export function ShiftTile({ shift }) {
         shift.state === 'draft' && styles.draft,
       ]}
     >
-      <GridText variant="smallBold" color={tone}>
+      <GridText adjustsFontSizeToFit variant="smallBold" color={tone}>
         {shift.startTime}
       </GridText>
       <GridText color={tone}>{shift.endTime}</GridText>
@@ -54,7 +54,7 @@ export function MarkerTile({ marker }) {
     <View style={[styles.tile, marker.kind === 'unavailable' ? styles.unavailable : styles.marker]}>
       <Icon size={14} color={colors.textMuted} />
       {marker.lines.map((line, lineIndex) => (
-        <GridText key={lineIndex} color="textMuted" style={styles.markerText}>
+        <GridText key={lineIndex} color="textMuted">
           {line}
         </GridText>
       ))}
@@ -68,5 +68,4 @@ const useStyles = createStyleHook(({ colors, radii }) => ({
   noteDot: { position: 'absolute', top: 4, right: 5, width: 4, height: 4, borderRadius: radii.pill },
   marker: { backgroundColor: colors.surfaceMuted },
   unavailable: { backgroundColor: colors.background },
-  markerText: { letterSpacing: -0.2 },
 }));

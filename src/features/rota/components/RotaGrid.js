@@ -13,7 +13,7 @@ import { GridFooter } from './GridFooter';
 import { GridRow } from './GridRow';
 
 /** The rows of a week. `onShiftPress(shift)` and `onCellPress(cell)` must be stable, or every row re-renders. */
-export function RotaGrid({ rotaWeek, unavailability, footer, onShiftPress, onCellPress }) {
+export function RotaGrid({ rotaWeek, unavailability, onShiftPress, onCellPress }) {
   const currentMembershipId = useProfile().membership.id;
   const refreshControl = useRefreshControl();
   const [viewport, setViewport] = useState(useWindowDimensions());
@@ -37,7 +37,11 @@ export function RotaGrid({ rotaWeek, unavailability, footer, onShiftPress, onCel
 
   return (
     <GestureDetector gesture={gesture}>
-      <View style={styles.viewport} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
+      <View
+        testID="rotaGrid"
+        style={styles.viewport}
+        onLayout={(event) => setViewport(event.nativeEvent.layout)}
+      >
         <Animated.FlatList
           ref={listRef}
           data={rows}
@@ -52,11 +56,7 @@ export function RotaGrid({ rotaWeek, unavailability, footer, onShiftPress, onCel
           windowSize={5}
           onScroll={handleScroll}
           refreshControl={refreshControl}
-          ListFooterComponent={
-            <GridFooter shifts={shifts} canEdit={rotaWeek.canEdit}>
-              {footer}
-            </GridFooter>
-          }
+          ListFooterComponent={<GridFooter shifts={shifts} canEdit={rotaWeek.canEdit} />}
         />
         {drag && (
           <DragOverlay

@@ -30,7 +30,7 @@ export function RowHeader({ name, title, surname, detail, accessibleDetail = det
 }
 
 const useStyles = createStyleHook(({ tones, radii }) => ({
-  header: { width: NAME_COLUMN_WIDTH, justifyContent: 'center', paddingLeft: 10 },
+  header: { width: NAME_COLUMN_WIDTH, justifyContent: 'center', paddingLeft: 8 },
   detail: { paddingVertical: 1 },
   overtimeBadge: {
     alignSelf: 'flex-start',

@@ -51,7 +51,13 @@ export function ShiftEditorSheet({ rotaWeek, shift, cell, onAddAnother, onFindCo
         isNew={!shift}
         canReassign={latestShift?.canReassign}
       />
-      <TextField control={form.control} name="note" label="Note" placeholder="Optional" />
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="Optional"
+        multiline={Boolean(shift?.note)}
+      />
       {shift && (
         <ShiftActions
           shift={latestShift}

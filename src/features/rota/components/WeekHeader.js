@@ -7,7 +7,7 @@ import { DayNotes } from './DayNotes';
 import { GridText } from './GridText';
 
 /** The fixed header of the grid. Editors also see each day's coverage, which is a gap when it has a shortfall. */
-export function WeekHeader({ rotaWeek: { days, canEdit }, shortfalls = [], onDayPress }) {
+export function WeekHeader({ rotaWeek: { days, shifts, canEdit }, shortfalls = [], onDayPress }) {
   const styles = useStyles();
   const today = useToday();
   const hasShortfall = (day) => shortfalls.some(({ date }) => date === day.date);
@@ -26,7 +26,7 @@ export function WeekHeader({ rotaWeek: { days, canEdit }, shortfalls = [], onDay
           />
         ))}
       </View>
-      <DayNotes days={days} shortfalls={shortfalls} onDayPress={onDayPress} />
+      <DayNotes days={days} shortfalls={shifts.length > 0 ? shortfalls : []} onDayPress={onDayPress} />
     </View>
   );
 }
@@ -39,5 +39,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   days: { flexDirection: 'row', paddingRight: GRID_END_PADDING },
-  corner: { width: NAME_COLUMN_WIDTH, justifyContent: 'flex-end', padding: 10 },
+  corner: { width: NAME_COLUMN_WIDTH, justifyContent: 'flex-end', paddingLeft: 8, paddingBottom: 10 },
 }));

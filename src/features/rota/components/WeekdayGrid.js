@@ -32,7 +32,7 @@ export function WeekdayGrid({ members, shifts, onShiftPress, onCellPress }) {
       {rows.map((row, rowIndex) => (
         <View key={row.key}>
           {rowIndex % ROWS_PER_HEADER === 0 && <WeekdayHeader />}
-          <GridRow row={row} onShiftPress={onShiftPress} onCellPress={onCellPress} />
+          <GridRow showsAddIcons row={row} onShiftPress={onShiftPress} onCellPress={onCellPress} />
         </View>
       ))}
     </View>

@@ -1,6 +1,6 @@
 // The grid's dimensions follow from its data, so a drag finds tiles and cells without measuring any view.
 
-export const NAME_COLUMN_WIDTH = 68;
+export const NAME_COLUMN_WIDTH = 70;
 export const GRID_END_PADDING = 4;
 export const CELL_PADDING_X = 1.5;
 export const CELL_PADDING_Y = 4;

@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { buildRotaShift, buildRotaWeek } from '../factories/rotaWeeks';
+import { advanceTime, pressButton } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { mockRotaWeek } from '../support/rotaApi';
+
+const PERSIST_DELAY_MS = 2500;
+
+async function listStoredWeekStarts() {
+  await advanceTime(PERSIST_DELAY_MS);
+  const { queries } = JSON.parse(await AsyncStorage.getItem('rotaloom.queryCache')).clientState;
+  return queries.filter(({ queryKey }) => queryKey[0] === 'rota').map(({ state }) => state.data.weekStart);
+}
+
+beforeEach(async () => {
+  mockRotaWeek(
+    buildRotaWeek({ canEdit: false, shifts: [buildRotaShift({ version: null, canReassign: false })] }),
+  );
+  await renderApp({ path: '/rota' });
+});
+
+it("lists the member's own row first, with no editing controls", async () => {
+  const rowTitles = await screen.findAllByText(/^(You|Open|Amara|Tom)$/);
+
+  expect(rowTitles.map((title) => title.props.children)).toEqual(['You', 'Amara', 'Tom']);
+  expect(screen.queryByLabelText(/add shift|Copy last week/)).toBeNull();
+});
+
+it('explains an unpublished week', async () => {
+  await pressButton('Next week');
+
+  expect(await screen.findByText('Not published yet')).toBeVisible();
+});
+
+it('stores this week and the next, but no other viewed week', async () => {
+  await pressButton('Previous week');
+
+  expect(await listStoredWeekStarts()).toEqual(['2027-01-11', '2027-01-18']);
+});
+
+it('evicts a stored week once it has passed', async () => {
+  await advanceTime(PERSIST_DELAY_MS);
+  screen.unmount();
+  jest.setSystemTime(new Date('2027-01-19T09:00:00Z'));
+
+  await renderApp();
+
+  expect(await listStoredWeekStarts()).toEqual(['2027-01-18', '2027-01-25']);
+});
