@@ -7,6 +7,7 @@ import { useMyWeekQuery } from '../features/myWeek';
 import { usePushMessages, useShiftReminders } from '../features/notifications';
 import { useOfflineRota } from '../features/rota';
 import { useSessionRevocation } from '../features/session';
+import { useTasksPrefetch } from '../features/tasks';
 
 function MembershipEffects() {
   useLiveUpdates();
@@ -19,6 +20,7 @@ function ActiveMembershipEffects() {
   // These queries stay cached for offline use even when their screens are never opened.
   useMyWeekQuery();
   useOfflineRota();
+  useTasksPrefetch();
   useDownloadCleanup();
   return null;
 }

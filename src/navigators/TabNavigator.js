@@ -1,11 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components';
+import { useActionCountQuery } from '../features/actions';
 
 const Tab = createBottomTabNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export function TabNavigator({ routes, initialRouteName }) {
+  const actionCountQuery = useActionCountQuery({ enabled: routes.some(({ name }) => name === 'Actions') });
+  const badgeCounts = { Actions: actionCountQuery.data };
+
   return (
     <Tab.Navigator
       initialRouteName={initialRouteName}
@@ -18,7 +22,11 @@ export function TabNavigator({ routes, initialRouteName }) {
           key={name}
           name={name}
           component={component}
-          options={{ title, tabBarIcon: (iconProps) => <Icon {...iconProps} /> }}
+          options={{
+            title,
+            tabBarBadge: badgeCounts[name],
+            tabBarIcon: (iconProps) => <Icon {...iconProps} />,
+          }}
         />
       ))}
     </Tab.Navigator>

@@ -81,5 +81,12 @@ const useStyles = createStyleHook(({ colors, typography }) => ({
     fontSize: typography.body.fontSize,
   },
   regularText: { fontFamily: typography.body.fontFamily },
-  multiline: { minHeight: 96, maxHeight: 240, textAlignVertical: 'top' },
+  // Padding scrolls with the text, so a margin keeps long text from passing under the label.
+  multiline: {
+    marginTop: FIELD_CONTROL_STYLE.paddingTop,
+    paddingTop: 0,
+    minHeight: 70,
+    maxHeight: 240,
+    textAlignVertical: 'top',
+  },
 }));
