@@ -75,7 +75,7 @@ test('entry review', async ({ demo, server, openDevice }) => {
   const entry = await findRow(server, timeEntries, ({ flagged }) => flagged);
   const page = await openDevice(demo.members.daniel, `/time-entries/${entry.id}`);
   await saveScreenshot(page, 'time-entry-2-flagged');
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Edit times');
   await pickDateTime(page, 'Finish', '17:45');
   await fillField(page, 'Reason', 'Stayed to cash up');
   await saveScreenshot(page, 'time-entry-3-correct');
@@ -106,4 +106,12 @@ test('amendment decision', async ({ demo, server, openDevice }) => {
   await pressButton(page, 'Reject request');
   await getText(page, 'Rejected').waitFor();
   await saveScreenshot(page, 'time-entry-8-rejected');
+});
+
+test('Today', async ({ demo, openDevice, setCurrentTime }) => {
+  await setCurrentTime('2027-01-12T10:08:00Z');
+  const page = await openDevice(demo.members.grace, '/team');
+  await saveScreenshot(page, 'today-1-overview');
+  await pressButton(page, /^On shift, \d+$/);
+  await saveScreenshot(page, 'today-2-on-shift');
 });

@@ -42,6 +42,15 @@ it('sends the next local 08:00 as the finish of a forgotten night entry', async 
   expect(screen.getByRole('button', { name: 'Clock in' })).toBeEnabled();
 });
 
+it('ignores a press on Clock out immediately after Clock in', async () => {
+  await renderApp({ path: '/clock' });
+  await pressButton('Clock in');
+
+  await pressClockButton('Clock out');
+
+  expect(listSentEvents()).toMatchObject([{ url: '/time/clock-in' }]);
+});
+
 describe('with two branches', () => {
   const profile = buildProfile({
     branches: [buildBranch(), buildBranch({ id: 'branch-2', name: 'Station Road' })],

@@ -30,15 +30,13 @@ it('requests an amendment with local times and a suggested break', async () => {
 });
 
 it("sends a correction with the entry's version, and shows a break's field error", async () => {
-  apiMock
-    .onPut('/time-entries/entry-1')
-    .reply(400, {
-      code: 'validation_failed',
-      message: 'Refused.',
-      fieldErrors: { 'breaks.0.endTime': 'End the break during the shift.' },
-    });
+  apiMock.onPut('/time-entries/entry-1').reply(400, {
+    code: 'validation_failed',
+    message: 'Refused.',
+    fieldErrors: { 'breaks.0.endTime': 'End the break during the shift.' },
+  });
   await openEntry({ canCorrect: true, version: 3 }, buildManagerProfile());
-  await pressButton('Correct');
+  await pressButton('Edit times');
   await pressButton('Add a break');
 
   await pressButton('Save and approve');
@@ -65,4 +63,26 @@ it('shows the change in paid time, and the refusal of an approval', async () => 
 
   expect(screen.getByText('+1 h 30 min')).toBeVisible();
   expect(await screen.findByText('That overlaps.')).toBeOnTheScreen();
+});
+
+it('filters Today by the pressed count', async () => {
+  const shift = { id: 'shift-1', startTime: '09:30', endTime: '17:00' };
+  const row = {
+    branchId: 'branch-1',
+    sinceDate: '2027-01-12',
+    sinceTime: '09:30',
+    lateMinutes: 0,
+    shift,
+    entryId: null,
+  };
+  apiMock.onGet('/time/today').reply(200, [
+    { ...row, membershipId: 'member-2', name: 'Tom Hale', status: 'late', lateMinutes: 11 },
+    { ...row, membershipId: 'member-3', name: 'Leah Brooks', status: 'working' },
+  ]);
+  await renderApp({ profile: buildManagerProfile(), path: '/team' });
+
+  await pressButton('Late, 1');
+
+  expect(screen.getByText('09:30 – 17:00 · 11 min late')).toBeVisible();
+  expect(screen.queryByText('Leah Brooks')).toBeNull();
 });

@@ -120,6 +120,21 @@ describe('shift matching', () => {
     expect((await sendTap('clock-in', '13:00:00')).body).toMatchObject({ shiftId: shift.id, lateMinutes: 0 });
   });
 
+  it("clears a later entry's lateness when the shift's first entry arrives late", async () => {
+    const shift = await createPublishedShift(team);
+    await createTimeEntry(team, {
+      shiftId: shift.id,
+      date: shift.date,
+      startTime: '13:00',
+      lateMinutes: 240,
+    });
+    await sendTap('clock-in', '20:00:00', { occurredAt: toInstantOnShiftDay('09:05:00') });
+
+    await sendTap('clock-out', '20:00:00', { occurredAt: toInstantOnShiftDay('12:30:00') });
+
+    expect(await listStaffEntries(team)).toMatchObject([{ lateMinutes: 5 }, { lateMinutes: 0 }]);
+  });
+
   it("defaults to the shift's branch", async () => {
     const branch = await createBranch(team);
     await createPublishedShift(team, { branchId: branch.id });
@@ -244,7 +259,7 @@ describe('late and skewed events', () => {
 
     expect(await sendTap('clock-in', '09:00:00', { entryId: entry.id })).toMatchObject({
       status: 409,
-      body: { code: 'entry_exists' },
+      body: { code: 'already_clocked_in' },
     });
   });
 });

@@ -14,10 +14,10 @@ import { needsReview } from '../timeEntries/entryFlags.js';
 import { addTypedEntry, requireAvailableTimes, reviseEntry } from '../timeEntries/entryRevisions.js';
 import { broadcastTimeChange } from '../timeEntries/entryStorage.js';
 import { pickTimes } from '../timeEntries/entryTimes.js';
-import { getWorkableBranch, listNearbyShifts } from '../timeEntries/memberShiftLookup.js';
 import { getEntry } from '../timeEntries/timeEntryLookup.js';
 import { describeTimes } from '../timeEntries/timeEntryResponses.js';
 import { requirePastTimes, resolveTypedTimes } from '../timeEntries/typedTimes.js';
+import { resolveWorkplace } from '../timeEntries/workplaceLookup.js';
 import { getAmendment, getProposedTimes } from './amendmentViews.js';
 
 const createDuplicateRequestError = () =>
@@ -47,9 +47,8 @@ async function getOwnClosedEntry(tx, actor, entryId) {
   return entry;
 }
 
-async function buildMissingEntry(tx, actor, { branchId, date }) {
-  const shifts = await listNearbyShifts(tx, actor.membershipId, date);
-  const branch = await getWorkableBranch(tx, actor, branchId, shifts);
+async function buildMissingEntry(tx, actor, { branchId, date }, { clockIn }) {
+  const { branch } = await resolveWorkplace(tx, actor, { clockIn, date, branchId });
   return { membershipId: actor.membershipId, branchId: branch.id };
 }
 
@@ -71,9 +70,9 @@ export function requestAmendment(context, actor, values) {
     const { membershipId, orgId, organisation } = actor;
     await lockMemberships(tx, [membershipId]);
     const storedEntry = values.timeEntryId && (await getOwnClosedEntry(tx, actor, values.timeEntryId));
-    const entry = storedEntry ?? (await buildMissingEntry(tx, actor, values));
-
     const times = resolveTypedTimes(values, organisation.timezone, storedEntry);
+    const entry = storedEntry ?? (await buildMissingEntry(tx, actor, values, times));
+
     requirePastTimes(times, tx.getCurrentTime());
     if (isDeepStrictEqual(times, pickTimes(entry))) {
       throw createValidationError({ '': 'These are the times already recorded. Change one first.' });

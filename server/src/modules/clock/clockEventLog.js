@@ -1,5 +1,4 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { lockMemberships } from '../../db/locks.js';
 import { clockEvents } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';
 import { runTransaction } from '../../db/transaction.js';
@@ -10,7 +9,8 @@ const insertNewEvent = defineStatement('insert_clock_event', (db) =>
   db
     .insert(clockEvents)
     .values({
-      membershipId: sql.placeholder('membershipId'),
+      // Takes the lock of `lockMemberships` without a round trip of its own.
+      membershipId: sql`(select id from memberships where id = ${sql.placeholder('membershipId')} for no key update)`,
       eventId: sql.placeholder('eventId'),
       entryId: sql.placeholder('entryId'),
       type: sql.placeholder('type'),
@@ -49,7 +49,6 @@ async function applyNewEvent(tx, actor, event, applyEvent) {
 export async function applyEventOnce(context, actor, event, applyEvent) {
   const { membershipId } = actor;
   const { entry, refusal } = await runTransaction(context, async (tx) => {
-    await lockMemberships(tx, [membershipId]);
     const insertedRows = await insertNewEvent(tx, {
       ...event,
       membershipId,

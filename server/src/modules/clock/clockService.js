@@ -2,20 +2,17 @@ import { createConflictError, createNotFoundError, createValidationError } from 
 import { countMinutesBetween, toInstant, toLocalDate } from '../../lib/timeZones.js';
 import { isDateLocked } from '../payroll/periodLocks.js';
 import { addFlags, removeFlag } from '../timeEntries/entryFlags.js';
+import { reconcileNeighbours } from '../timeEntries/entryRevisions.js';
 import { appendHistory, insertEntry, updateEntry } from '../timeEntries/entryStorage.js';
 import { findOverlappingEntry, FORGOTTEN_CLOCK_OUT_MINUTES, pickTimes } from '../timeEntries/entryTimes.js';
-import { getWorkableBranch, listNearbyShifts } from '../timeEntries/memberShiftLookup.js';
-import { countLateMinutes, matchShift } from '../timeEntries/shiftMatching.js';
-import { getEntry, listNearbyEntries } from '../timeEntries/timeEntryLookup.js';
+import { countLateMinutes } from '../timeEntries/shiftMatching.js';
+import { getEntry } from '../timeEntries/timeEntryLookup.js';
+import { resolveWorkplace } from '../timeEntries/workplaceLookup.js';
 import { applyEventOnce } from './clockEventLog.js';
+import { listEarlierShiftEntries, listEntriesSince } from './clockLookup.js';
 import { closeEntry, endBreak, startBreak } from './entryTransitions.js';
 import { assessEventTiming, truncateToMinute } from './eventTiming.js';
 import { checkLocation } from './locationCheck.js';
-
-function getOnlyBranchId({ branchIds }) {
-  if (branchIds.length !== 1) throw createValidationError({ branchId: 'Choose a branch.' });
-  return branchIds[0];
-}
 
 /** A pay period is locked only after it has ended, so a clock-in from today needs no query. */
 async function isAfterLock(tx, { id, timezone }, date) {
@@ -28,18 +25,9 @@ async function applyClockIn(tx, actor, event) {
   const clockIn = truncateToMinute(event.occurredAt);
   const date = toLocalDate(clockIn, organisation.timezone);
 
-  const nearbyEntries = await listNearbyEntries(tx, membershipId, clockIn);
-  if (nearbyEntries.some(({ status }) => status === 'open')) {
-    throw createConflictError('already_clocked_in', 'You were already clocked in.');
-  }
-  const shifts = await listNearbyShifts(tx, membershipId, date);
-  const shift = matchShift(shifts, { clockIn, branchId: event.branchId });
-  const branch = await getWorkableBranch(
-    tx,
-    actor,
-    event.branchId ?? shift?.branchId ?? getOnlyBranchId(actor),
-    shifts,
-  );
+  const { branch, shift } = await resolveWorkplace(tx, actor, { clockIn, date, branchId: event.branchId });
+  const earlierEntries =
+    shift && clockIn > shift.start ? await listEarlierShiftEntries(tx, shift.id, clockIn) : [];
   const { flag: locationFlag, ...locationValues } = checkLocation(branch, event.position);
 
   const entry = await insertEntry(tx, {
@@ -51,7 +39,7 @@ async function applyClockIn(tx, actor, event) {
     shiftId: shift?.id,
     date,
     clockIn,
-    lateMinutes: countLateMinutes({ clockIn }, shift, nearbyEntries),
+    lateMinutes: countLateMinutes({ clockIn }, shift, earlierEntries),
     offline: timing.offline,
     flags: addFlags(
       [],
@@ -62,22 +50,31 @@ async function applyClockIn(tx, actor, event) {
     flagReason: (locationFlag && event.reason) || null,
     status: 'open',
   });
-  if (!entry) throw createConflictError('entry_exists', 'This clock-in has already been recorded.');
+  if (!entry) throw createConflictError('already_clocked_in', 'You were already clocked in.');
   return entry;
 }
 
-/** Returns the event's open entry, with the marks that the event's timing adds. */
-async function getMarkedOpenEntry(tx, actor, event) {
-  const entry = await getEntry(tx, actor, event.entryId);
-  if (entry.membershipId !== actor.membershipId) throw createNotFoundError('time entry');
-  if (entry.status !== 'open')
-    throw createConflictError('entry_closed', 'This entry had already been closed.');
+async function createNotOpenError(tx, actor, entryId) {
+  const { membershipId } = await getEntry(tx, actor, entryId);
+  return membershipId === actor.membershipId
+    ? createConflictError('entry_closed', 'This entry had already been closed.')
+    : createNotFoundError('time entry');
+}
+
+/** Returns the event's open `entry` with the marks that the event's timing adds, and the entries that it can overlap. */
+async function loadOpenEntry(tx, actor, event) {
+  const laterEntries = await listEntriesSince(tx, actor.membershipId, event.entryId);
+  const entry = laterEntries.find(({ id, status }) => id === event.entryId && status === 'open');
+  if (!entry) throw await createNotOpenError(tx, actor, event.entryId);
   const { offline, flag } = assessEventTiming(event, tx.getCurrentTime());
-  return { ...entry, offline: entry.offline || offline, flags: addFlags(entry.flags, flag) };
+  return {
+    entry: { ...entry, offline: entry.offline || offline, flags: addFlags(entry.flags, flag) },
+    laterEntries,
+  };
 }
 
 const createBreakHandler = (changeBreaks) => async (tx, actor, event) => {
-  const entry = await getMarkedOpenEntry(tx, actor, event);
+  const { entry } = await loadOpenEntry(tx, actor, event);
   return updateEntry(tx, entry, changeBreaks(entry, truncateToMinute(event.occurredAt)));
 };
 
@@ -89,16 +86,15 @@ function resolveClockOut({ occurredAt, finishedAt }, timezone) {
 }
 
 async function applyClockOut(tx, actor, event) {
-  const entry = await getMarkedOpenEntry(tx, actor, event);
+  const { entry, laterEntries } = await loadOpenEntry(tx, actor, event);
   const times = closeEntry(entry, resolveClockOut(event, actor.organisation.timezone));
-  const nearbyEntries = await listNearbyEntries(tx, entry.membershipId, times.clockIn, times.clockOut);
   // Decided afresh, because the job also flags an entry whose clock-out was waiting on an offline phone.
   const isForgotten =
     event.finishedAt || countMinutesBetween(times.clockIn, times.clockOut) >= FORGOTTEN_CLOCK_OUT_MINUTES;
   const flags = addFlags(
     removeFlag(entry.flags, 'forgottenClockOut'),
     isForgotten && 'forgottenClockOut',
-    findOverlappingEntry({ ...entry, ...times }, nearbyEntries) && 'overlap',
+    findOverlappingEntry({ ...entry, ...times }, laterEntries) && 'overlap',
   );
 
   if (event.finishedAt) {
@@ -106,7 +102,9 @@ async function applyClockOut(tx, actor, event) {
       { timeEntryId: entry.id, kind: 'finished', previousTimes: pickTimes(entry), newTimes: times },
     ]);
   }
-  return updateEntry(tx, entry, { ...times, flags, status: 'closed' });
+  const closedEntry = await updateEntry(tx, entry, { ...times, flags, status: 'closed' });
+  if (laterEntries.some(({ id }) => id !== entry.id)) await reconcileNeighbours(tx, closedEntry);
+  return closedEntry;
 }
 
 const HANDLERS_BY_EVENT_TYPE = {

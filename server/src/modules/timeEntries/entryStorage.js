@@ -43,7 +43,7 @@ const insertEntryRow = defineStatement('insert_time_entry', (db) =>
   db
     .insert(timeEntries)
     .values(buildPlaceholders([...IMMUTABLE_FIELDS, ...MUTABLE_FIELDS]))
-    .onConflictDoNothing({ target: timeEntries.id })
+    .onConflictDoNothing()
     .returning(ENTRY_COLUMNS),
 );
 
@@ -64,7 +64,7 @@ async function writeEntry(tx, executeStatement, entry) {
     originalTimes: entry.originalTimes ? JSON.stringify(entry.originalTimes) : null,
     workedMinutes: entry.voidedAt || hasOverlap(entry) ? 0 : countWorkedMinutes(entry),
   });
-  broadcastTimeChange(tx, entry);
+  if (row) broadcastTimeChange(tx, row);
   return row;
 }
 
@@ -73,7 +73,7 @@ export function broadcastTimeChange(tx, { orgId, membershipId }) {
   broadcastToManagers(tx, orgId, ['time'], [membershipId]);
 }
 
-/** Derives `workedMinutes`, as `updateEntry` does. Returns undefined when `entry.id` is already in use. */
+/** Derives `workedMinutes`, as `updateEntry` does. Returns undefined for a duplicate id or a second open entry. */
 export const insertEntry = (tx, entry) => writeEntry(tx, insertEntryRow, { ...NEW_ENTRY_DEFAULTS, ...entry });
 
 export const updateEntry = (tx, entry, changedValues) =>

@@ -26,6 +26,11 @@ function describeStatus({ status, isOverdue, hasStarted, runningBreakMinutes }) 
   return { label: hasStarted ? 'Clocked out' : 'Not clocked in' };
 }
 
+function getTimerCaption({ isOverdue, shift }) {
+  if (isOverdue) return 'on the clock';
+  return shift ? `worked of ${formatHoursMinutes(shift.minutes)}` : 'worked';
+}
+
 function describeContext({ openEntry, isOverdue, shift, nextShift }, today) {
   if (isOverdue)
     return {
@@ -60,7 +65,7 @@ export function ClockCard({ clock }) {
   const { shift, status, workedMinutes, hasStarted } = clock;
   const styles = useStyles();
   const today = useToday();
-  const isLocating = useQueuedEvents().incompleteEvent?.pendingInput === 'position';
+  const isLocating = Boolean(useQueuedEvents().incompleteEvent);
   const progress = workedMinutes / (shift?.minutes ?? DEFAULT_PLANNED_MINUTES);
 
   return (
@@ -79,7 +84,7 @@ export function ClockCard({ clock }) {
           {formatHoursMinutes(workedMinutes)}
         </AppText>
         <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {shift ? `worked of ${formatHoursMinutes(shift.minutes)}` : 'worked'}
+          {getTimerCaption(clock)}
         </AppText>
       </ProgressRing>
       {isLocating ? (

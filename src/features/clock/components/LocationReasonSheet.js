@@ -40,7 +40,7 @@ export function LocationReasonSheet({ event, branch, onRetry }) {
     <FormSheet
       form={form}
       title={problem.title}
-      subtitle={`Your ${toLocalDateTime(event.occurredAt, utcOffsets).time} clock-in will be flagged for your manager.`}
+      subtitle={`Your ${toLocalDateTime(event.occurredAt, utcOffsets).time} clock-in will be flagged.`}
       submitLabel="Clock in anyway"
       onSubmit={(values) => queue.completeEvent(event.eventId, values)}
       onClose={confirmClockIn}

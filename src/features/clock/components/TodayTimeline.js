@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../../../components';
+import { formatDate } from '../../../lib/dateFormats';
 import { EntryTimeline } from '../../timeEntries';
 
 export function TodayTimeline({ clock }) {
   const navigation = useNavigation();
-  const { todayEntries, query } = clock;
+  const { todayEntries, openEntry, isOverdue, query } = clock;
 
   return (
     <>
       <SectionHeader
-        title="Today"
+        title={isOverdue ? formatDate(openEntry.date) : 'Today'}
         actionLabel="Add missing hours"
         onActionPress={() => navigation.navigate('NewTimeEntry')}
       />

@@ -21,11 +21,17 @@ const TEMPORARY_ERROR_CODES = [
   'concurrent_change',
 ];
 
+// A sheet's button stays pressable while the sheet closes.
+const DOUBLE_TAP_MS = 500;
+
 const isRefusal = (error) =>
   error instanceof ApiError &&
   !error.isRetryable &&
   error.status !== 429 &&
   !TEMPORARY_ERROR_CODES.includes(error.code);
+
+const isDoubleTap = (lastTap, type) =>
+  lastTap?.type === type && Math.abs(Date.now() - Date.parse(lastTap.occurredAt)) < DOUBLE_TAP_MS;
 
 function reportStorageFailure() {
   showErrorToast("This phone couldn't save that. Keep Rotaloom open until it has been sent.");
@@ -42,6 +48,7 @@ export function createClockQueue(store, queryClient) {
       ),
     );
   let pendingWrite = null;
+  let lastTap = null;
   const pendingSendsByMembership = new Map();
 
   const listEvents = (predicate) => selectClockEvents(store.getState()).filter(predicate);
@@ -86,11 +93,11 @@ export function createClockQueue(store, queryClient) {
   }
 
   return {
-    /** Records a tap made now and returns its event id. A repeat of the last waiting tap is ignored. */
+    /** Records a tap made now and returns its event id. A double tap counts once. */
     addEvent(values) {
+      if (isDoubleTap(lastTap, values.type)) return lastTap.eventId;
       const lastEvent = listWaitingEvents(values.membershipId).at(-1);
-      if (lastEvent?.type === values.type) return lastEvent.eventId;
-      const event = {
+      lastTap = {
         ...values,
         eventId: randomUUID(),
         entryId: values.entryId ?? randomUUID(),
@@ -98,8 +105,8 @@ export function createClockQueue(store, queryClient) {
         occurredAt: new Date().toISOString(),
         offline: !onlineManager.isOnline(),
       };
-      saveEvents([event]);
-      return event.eventId;
+      saveEvents([lastTap]);
+      return lastTap.eventId;
     },
 
     /** Gives an event the input that it waits for. Has no effect once the event has been released for sending. */
@@ -108,7 +115,10 @@ export function createClockQueue(store, queryClient) {
       if (event) saveEvents([{ ...event, pendingInput: null, ...values }]);
     },
 
-    discardEvents: deleteEvents,
+    discardEvents(events) {
+      lastTap = null;
+      deleteEvents(events);
+    },
 
     /** Sends until the queue is empty or an attempt fails. Concurrent calls share one run. Never rejects. */
     sendEvents(membershipId) {

@@ -9,7 +9,7 @@ import { ReasonSheet } from './ReasonSheet';
 
 function getEditLabel({ canCorrect, status }) {
   if (!canCorrect) return 'Request amendment';
-  return status === 'open' ? 'Set finish time' : 'Correct';
+  return status === 'open' ? 'Set finish time' : 'Edit times';
 }
 
 /** The footer of an entry that the member can correct or ask to amend. */

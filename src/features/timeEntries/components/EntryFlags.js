@@ -10,7 +10,10 @@ import { TimeEntryRow } from './TimeEntryRow';
 // Any other flag comes from the location check, and shows the member's reason.
 const FLAG_DETAILS = {
   deviceClock: { icon: Smartphone, text: 'It was over 5 minutes out, so these times may be too.' },
-  overlap: { icon: Layers, text: 'These hours count once this entry or the other is corrected or removed.' },
+  overlap: {
+    icon: Layers,
+    text: 'These hours count once this entry or the one below is corrected or removed.',
+  },
   forgottenClockOut: { icon: ClockAlert, text: 'The finish time has to be confirmed by a manager.' },
   memberRemoved: { icon: UserX, text: 'The finish time has to be set by a manager.' },
   afterLock: { icon: Lock, text: 'Once approved, it is paid in the next open pay period.' },
@@ -35,7 +38,7 @@ export function EntryFlags({ entry }) {
             />
           );
         })}
-        {overlappingEntry && <TimeEntryRow entry={overlappingEntry} note="The other entry" />}
+        {overlappingEntry && <TimeEntryRow entry={overlappingEntry} />}
       </RowGroup>
     </>
   );

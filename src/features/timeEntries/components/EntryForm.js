@@ -25,7 +25,7 @@ import { BreakFields } from './BreakFields';
 const isCompleteRange = ({ startTime, endTime }) => Boolean(startTime && endTime);
 
 function getTitle({ entry, isRequest }) {
-  if (entry) return isRequest ? 'Request amendment' : 'Correct entry';
+  if (entry) return isRequest ? 'Request amendment' : 'Edit times';
   return isRequest ? 'Missing hours' : 'Add entry';
 }
 
