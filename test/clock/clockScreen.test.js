@@ -6,8 +6,6 @@ import { advanceTime, fillField, pickDateTime, pressButton, setOnline } from '..
 import { renderApp } from '../support/renderApp';
 import { createFakeClockApi, listSentEvents, pressClockButton } from './fakeClockApi';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 let api;
 
 beforeEach(() => {

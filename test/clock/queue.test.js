@@ -8,8 +8,6 @@ import { advanceTime, pressButton, setOnline } from '../support/interactions';
 import { apiMock, listRequestBodies, renderApp } from '../support/renderApp';
 import { createFakeClockApi, listSentEvents, pressClockButton } from './fakeClockApi';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 const UNAUTHENTICATED_REPLY = [401, { code: 'unauthenticated', message: 'Please sign in again.' }];
 // Written by the first release. Every later release has to send it, so this text must never be edited.
 const STORED_VERSION_1_EVENT =
