@@ -13,22 +13,20 @@ const HIGH_STREET_RULES = [
 ];
 
 export async function seedCover(tx, { organisation, branches, members, weekStart }) {
-  await tx.db
-    .insert(coverRules)
-    .values(
-      HIGH_STREET_RULES.map((rule) => ({
-        ...rule,
-        orgId: organisation.id,
-        branchId: branches.highStreet.id,
-      })),
-    );
+  await tx.db.insert(coverRules).values(
+    HIGH_STREET_RULES.map((rule) => ({
+      ...rule,
+      orgId: organisation.id,
+      branchId: branches.highStreet.id,
+    })),
+  );
 
   const nextWeekend = { startDate: addDays(weekStart, 12), endDate: addDays(weekStart, 13) };
   await tx.db.insert(unavailablePeriods).values([
     { membershipId: members.tom.id, weekdays: [3], ...ALL_DAY, note: 'College' },
     {
       membershipId: members.tom.id,
-      weekdays: [1, 2],
+      weekdays: [1, 4],
       startTime: '18:00',
       endTime: '21:00',
       note: 'Football training',

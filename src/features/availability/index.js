@@ -1,4 +1,5 @@
+export { DailyWindowFields } from './components/DailyWindowFields';
 export { UnavailablePeriodSheet } from './components/UnavailablePeriodSheet';
-export { DailyWindowFields, WeekdaysField } from './components/WindowFields';
+export { WeekdaysField } from './components/WeekdaysField';
 export { useBranchUnavailabilityQuery, useUnavailablePeriodsQuery } from './hooks/availabilityQueries';
 export { formatDailyWindow, formatRecurrence } from './lib/windowFormats';

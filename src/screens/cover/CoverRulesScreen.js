@@ -6,12 +6,14 @@ import { Banner, Button, CardList, EmptyState, IconTile, ListRow, Screen, TopBar
 import { formatDailyWindow, formatRecurrence } from '../../features/availability';
 import { useBranchPicker } from '../../features/branches';
 import { CoverRuleSheet, useCoverRulesQuery } from '../../features/cover';
+import { useShiftSuggestionsQuery } from '../../features/rota';
 import { joinDetails } from '../../lib/textFormats';
 import { getCoolTone } from '../../theme';
 
 export function CoverRulesScreen() {
   const { branchId, topBarProps, sheet: branchSheet } = useBranchPicker();
   const rulesQuery = useCoverRulesQuery(branchId);
+  const { data: suggestions } = useShiftSuggestionsQuery(branchId);
   const [editedRule, setEditedRule] = useState(null);
   const hasRules = rulesQuery.data?.length > 0;
   const addButton = <Button icon={Plus} label="Add rule" onPress={() => setEditedRule({ branchId })} />;
@@ -26,7 +28,12 @@ export function CoverRulesScreen() {
         query={rulesQuery}
         renderItem={(rule) => (
           <ListRow
-            leading={<IconTile icon={rule.label ? UserCheck : Users} tone={getCoolTone(rule.label)} />}
+            leading={
+              <IconTile
+                icon={rule.label ? UserCheck : Users}
+                tone={rule.label ? getCoolTone(rule.label) : 'neutral'}
+              />
+            }
             title={joinDetails(rule.label || 'Any role', `at least ${rule.minCount}`)}
             subtitle={joinDetails(formatRecurrence(rule.weekdays), formatDailyWindow(rule))}
             onPress={() => setEditedRule(rule)}
@@ -48,7 +55,13 @@ export function CoverRulesScreen() {
         }
       />
       {branchSheet}
-      {editedRule && <CoverRuleSheet rule={editedRule} roleLabels={[]} onClose={() => setEditedRule(null)} />}
+      {editedRule && (
+        <CoverRuleSheet
+          rule={editedRule}
+          roleLabels={suggestions?.labels ?? []}
+          onClose={() => setEditedRule(null)}
+        />
+      )}
     </Screen>
   );
 }

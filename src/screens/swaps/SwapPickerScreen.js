@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import {
+  Button,
   CardList,
   ChipBar,
   EmptyState,
@@ -22,14 +23,13 @@ const MODES = [
     value: 'exchanges',
     label: 'Swap',
     heading: 'Take a shift instead',
-    emptyMessage:
-      'No shift within two weeks of this one would work for both of you. You could give it away instead.',
+    emptyMessage: 'No shift would work for both of you. You could give yours away instead.',
   },
   {
     value: 'giveAways',
     label: 'Give away',
     heading: 'Who is free to take it',
-    emptyMessage: 'Nobody at this branch is free then. Ask your manager about finding cover.',
+    emptyMessage: 'Nobody at this branch who can work your shift is free then.',
   },
 ];
 
@@ -45,10 +45,16 @@ export function SwapPickerScreen({ route, navigation }) {
   const optionsQuery = useSwapOptionsQuery(route.params.shiftId);
   const mode = MODES.find(({ value }) => value === route.params.mode) ?? MODES[0];
   const [date, setDate] = useState(ANY_DATE);
+  const [showsOtherRoles, setShowsOtherRoles] = useState(false);
   const [selectedOption, setSelectedOption] = useState(null);
   const { fromShift, exchanges } = optionsQuery.data ?? {};
   const options = optionsQuery.data?.[mode.value].filter(
     ({ toShift }) => !toShift || date === ANY_DATE || toShift.date === date,
+  );
+  const visibleOptions = options?.filter((option) => showsOtherRoles || !option.isRoleMismatch);
+
+  const otherRolesButton = options?.length > visibleOptions?.length && (
+    <Button isCompact variant="secondary" label="Show other roles" onPress={() => setShowsOtherRoles(true)} />
   );
 
   const header = fromShift && (
@@ -61,7 +67,7 @@ export function SwapPickerScreen({ route, navigation }) {
         value={mode.value}
         onChange={(value) => navigation.setParams({ mode: value })}
       />
-      {options.length > 0 && <SectionHeader title={mode.heading} />}
+      {visibleOptions.length > 0 && <SectionHeader title={mode.heading} />}
       {mode.value === 'exchanges' && exchanges.length > 0 && (
         <ChipBar options={listDateOptions(exchanges)} value={date} onChange={setDate} />
       )}
@@ -72,13 +78,18 @@ export function SwapPickerScreen({ route, navigation }) {
     <Screen isScrollable={false} topBar={<TopBar title="Swap a shift" />}>
       <CardList
         query={optionsQuery}
-        items={options}
+        items={visibleOptions}
         getKey={({ toShift, toMember }) => (toShift ?? toMember).id}
         header={header}
         renderItem={(option) => (
           <SwapOptionRow option={option} fromShift={fromShift} onPress={() => setSelectedOption(option)} />
         )}
-        empty={<EmptyState icon={Users} title="No matches" message={mode.emptyMessage} />}
+        footer={visibleOptions?.length > 0 && otherRolesButton}
+        empty={
+          <EmptyState icon={Users} title="No matches" message={mode.emptyMessage}>
+            {otherRolesButton}
+          </EmptyState>
+        }
       />
       {selectedOption && (
         <SwapRequestSheet

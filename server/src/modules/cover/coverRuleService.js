@@ -25,7 +25,7 @@ export async function listCoverRules(context, actor, branchId) {
     .select()
     .from(coverRules)
     .where(eq(coverRules.branchId, branchId))
-    .orderBy(coverRules.startTime, coverRules.weekdays, coverRules.label, coverRules.id);
+    .orderBy(coverRules.label, coverRules.weekdays, coverRules.startTime, coverRules.id);
   return rules.map(describeRule);
 }
 

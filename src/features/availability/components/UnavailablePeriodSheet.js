@@ -16,7 +16,8 @@ import {
   useDeleteUnavailablePeriodMutation,
   useSaveUnavailablePeriodMutation,
 } from '../hooks/availabilityQueries';
-import { DailyWindowFields, WeekdaysField } from './WindowFields';
+import { DailyWindowFields } from './DailyWindowFields';
+import { WeekdaysField } from './WeekdaysField';
 
 const RECURRENCE_OPTIONS = [
   { value: 'weekly', label: 'Every week' },

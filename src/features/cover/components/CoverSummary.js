@@ -1,4 +1,5 @@
-import { Banner, DateTile, ListRow, RowGroup, StatusLabel } from '../../../components';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { Banner, DateTile, EmptyState, ListRow, RowGroup, StatusLabel } from '../../../components';
 import { formatTimeRange } from '../../../lib/dateFormats';
 import { getFirstName, joinDetails } from '../../../lib/textFormats';
 
@@ -9,7 +10,6 @@ const STATUS_LABELS = {
 };
 
 function describeProgress({ status, assigneeName, candidates }) {
-  if (status === 'covered') return { tone: 'success', message: `${assigneeName} is working this shift.` };
   if (status === 'ended') return { message: 'This shift is over, so it no longer needs cover.' };
   if (candidates.some((candidate) => candidate.isOffered)) {
     return { title: 'Offer sent.', message: "The first to claim it gets it, and we'll tell you who." };
@@ -32,7 +32,16 @@ export function CoverSummary({ search }) {
           trailing={<StatusLabel {...STATUS_LABELS[status]} />}
         />
       </RowGroup>
-      <Banner {...describeProgress(search)} />
+      {status === 'covered' ? (
+        <EmptyState
+          icon={UserCheck}
+          tone="success"
+          title="That's covered"
+          message={`${search.assigneeName} is working this shift.`}
+        />
+      ) : (
+        <Banner {...describeProgress(search)} />
+      )}
     </>
   );
 }

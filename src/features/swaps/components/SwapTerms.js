@@ -6,9 +6,15 @@ import { formatDate, formatTimeRange } from '../../../lib/dateFormats';
 import { joinDetails } from '../../../lib/textFormats';
 import { createStyleHook } from '../../../theme';
 
-function Reassignment({ shift, member, isOwn }) {
+function formatReassignment({ member, previousMember }, viewerId) {
+  if (!member) return 'Becomes an open shift';
+  const subject = member.id === viewerId ? 'You take' : `${member.name} takes`;
+  if (!previousMember) return `${subject} an open shift`;
+  return `${subject} ${previousMember.id === viewerId ? 'your' : `${previousMember.name}'s`} shift`;
+}
+
+function Reassignment({ shift, member, isOwn, text }) {
   const styles = useStyles();
-  const otherText = member ? `${member.name} takes` : 'Becomes an open shift';
   return (
     <View accessible style={styles.reassignment}>
       {member ? (
@@ -18,7 +24,7 @@ function Reassignment({ shift, member, isOwn }) {
       )}
       <View style={styles.texts}>
         <AppText variant="captionStrong" color={isOwn ? 'brand' : 'textMuted'}>
-          {isOwn ? 'You take' : otherText}
+          {text}
         </AppText>
         <AppText variant="heading">{joinDetails(formatDate(shift.date), formatTimeRange(shift))}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -33,11 +39,15 @@ function Reassignment({ shift, member, isOwn }) {
 export function SwapTerms({ swap, viewerId }) {
   const styles = useStyles();
   const [firstReassignment, secondReassignment] = [
-    { shift: swap.toShift, member: swap.fromMember },
-    { shift: swap.fromShift, member: swap.toMember },
+    { shift: swap.toShift, member: swap.fromMember, previousMember: swap.toMember },
+    { shift: swap.fromShift, member: swap.toMember, previousMember: swap.fromMember },
   ]
     .filter(({ shift }) => shift)
-    .map((reassignment) => ({ ...reassignment, isOwn: reassignment.member?.id === viewerId }))
+    .map((reassignment) => ({
+      ...reassignment,
+      isOwn: reassignment.member?.id === viewerId,
+      text: formatReassignment(reassignment, viewerId),
+    }))
     .sort((first, second) => second.isOwn - first.isOwn);
 
   return (

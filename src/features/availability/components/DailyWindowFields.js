@@ -1,12 +1,7 @@
-// The fields of a recurring time window, which unavailable periods and cover rules share.
 import { useWatch } from 'react-hook-form';
-import { ChipsField, Columns, TimeField } from '../../../components';
-import { WEEKDAYS } from '../../../lib/dateFormats';
+import { Columns, TimeField } from '../../../components';
 
-export function WeekdaysField({ control }) {
-  return <ChipsField isMultiple control={control} name="weekdays" label="Days" options={WEEKDAYS} />;
-}
-
+/** The `startTime` and `endTime` of an unavailable period or a cover rule. */
 export function DailyWindowFields({ control }) {
   const [startTime, endTime] = useWatch({ control, name: ['startTime', 'endTime'] });
   return (
