@@ -106,6 +106,14 @@ describe('POST /cover/assign', () => {
     ]);
   });
 
+  it('returns 409 when the published assignee has clocked in for a shift that a draft opened', async () => {
+    const shift = await createPublishedShift(team, { date: '2027-01-12' });
+    await team.manager.client.put(`/shifts/${shift.id}`, { ...shift, membershipId: null });
+    await createTimeEntry(team, { shiftId: shift.id });
+
+    expect((await assignOwner({ shiftId: shift.id })).body.code).toBe('shift_has_time_entry');
+  });
+
   it('returns 409 for a shift that is already covered', async () => {
     expect(await assignOwner({ shiftId: (await createPublishedShift(team)).id })).toMatchObject({
       status: 409,

@@ -260,5 +260,8 @@ describe('closing a swap', () => {
     await cancelMemberSwaps(server.context, colleague);
 
     expect(await getStatus(swap)).toBe('cancelled');
+    expect(await listMemberNotifications(server, team.staff)).toMatchObject([
+      { title: 'A swap has been cancelled' },
+    ]);
   });
 });

@@ -32,7 +32,16 @@ function describeOverlap(firstName, shift, otherShift) {
   return `${firstName} already works ${formatTimeRange(otherShift)}${branchText} ${dateText}.`;
 }
 
-function findBlocker({ member, absences }, shift, otherShifts) {
+function listOtherShifts(schedule, shift, { draftRotaWeekId, releasedShiftId }) {
+  return schedule.shifts.filter(
+    ({ id, rotaWeekId, isPublishedCopy }) =>
+      id !== shift.id && id !== releasedShiftId && !(isPublishedCopy && rotaWeekId === draftRotaWeekId),
+  );
+}
+
+/** Returns only the `blocker` of `assessAssignment`, which is much cheaper when many shifts are assessed. */
+export function findAssignmentBlocker(schedule, shift, options = {}) {
+  const { member, absences } = schedule;
   const firstName = getFirstName(member.name);
   if (member.status !== 'active')
     return { code: 'member_inactive', message: `${firstName} isn't on the team.` };
@@ -40,7 +49,9 @@ function findBlocker({ member, absences }, shift, otherShifts) {
   if (absences.some((absence) => isShiftDuringAbsence(shift, absence))) {
     return { code: 'member_absent', message: `${firstName} is away then.` };
   }
-  const overlappingShift = otherShifts.find((otherShift) => doRangesOverlap(shift, otherShift));
+  const overlappingShift = listOtherShifts(schedule, shift, options).find((otherShift) =>
+    doRangesOverlap(shift, otherShift),
+  );
   return overlappingShift
     ? { code: 'shift_overlap', message: describeOverlap(firstName, shift, overlappingShift) }
     : null;
@@ -68,17 +79,13 @@ function calculateWeekHours({ organisation, contractVersions }, shift, otherShif
  * @param {string} [options.name] What the warnings call the member, such as `you`. Default: their first name.
  */
 export function assessAssignment(schedule, shift, options = {}) {
-  const { draftRotaWeekId, releasedShiftId, name = getFirstName(schedule.member.name) } = options;
-  const otherShiftCopies = schedule.shifts.filter(
-    ({ id, rotaWeekId, isPublishedCopy }) =>
-      id !== shift.id && id !== releasedShiftId && !(isPublishedCopy && rotaWeekId === draftRotaWeekId),
-  );
-  const otherShifts = removeDuplicateCopies(otherShiftCopies);
+  const name = options.name ?? getFirstName(schedule.member.name);
+  const otherShifts = removeDuplicateCopies(listOtherShifts(schedule, shift, options));
   const hours = calculateWeekHours(schedule, shift, otherShifts);
   const limits = getWorkingTimeLimits(schedule.member.dateOfBirth, shift.date);
   const assignment = { schedule, shift, otherShifts, hours, limits, name };
   return {
-    blocker: findBlocker(schedule, shift, otherShiftCopies),
+    blocker: findAssignmentBlocker(schedule, shift, options),
     warnings: WARNING_CHECKS.map((checkAssignment) => checkAssignment(assignment)).filter(Boolean),
     ...hours,
   };

@@ -7,17 +7,21 @@ import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays } from '../../lib/dates.js';
 import { listAbsences } from '../absences/absenceLookup.js';
+import { isCoveringShift } from '../rota/coverage.js';
 
 /**
  * @typedef {object} BranchCover Everything that decides a branch's gaps from `fromDate` to `toDate`.
  * @property {{ id: string, name: string, minCover: object }} branch
  * @property {object[]} rules
- * @property {object[]} shifts With `assigneeName` and `assigneeRoleLabels`. Includes one more day on each side.
+ * @property {object[]} shifts With `isCovering`, `assigneeName` and `assigneeRoleLabels`. Includes one more day
+ *   on each side.
  * @property {object[]} absences
  * @property {string} fromDate
  * @property {string} toDate
  * @property {string} timezone
  */
+
+const NO_ASSIGNEE = { name: null, roleLabels: [], absences: [] };
 
 const selectBranchRules = defineStatement('select_branch_cover_rules', (db) =>
   db
@@ -67,19 +71,23 @@ const selectAssignees = defineStatement('select_cover_assignees', (db) =>
 
 function expandShiftGroup(group, assigneesById) {
   const { date, start, end, startTime, endTime, breakMin } = group;
-  return group.membershipIds.map((membershipId, index) => ({
-    id: group.ids[index],
-    label: group.labels[index],
-    membershipId,
-    assigneeName: assigneesById.get(membershipId)?.name ?? null,
-    assigneeRoleLabels: assigneesById.get(membershipId)?.roleLabels ?? [],
-    date,
-    start,
-    end,
-    startTime,
-    endTime,
-    breakMin,
-  }));
+  return group.membershipIds.map((membershipId, index) => {
+    const assignee = assigneesById.get(membershipId) ?? NO_ASSIGNEE;
+    return {
+      id: group.ids[index],
+      label: group.labels[index],
+      membershipId,
+      assigneeName: assignee.name,
+      assigneeRoleLabels: assignee.roleLabels,
+      isCovering: isCoveringShift({ membershipId, date, startTime, endTime }, assignee.absences),
+      date,
+      start,
+      end,
+      startTime,
+      endTime,
+      breakMin,
+    };
+  });
 }
 
 /**
@@ -99,8 +107,14 @@ export async function loadBranchCovers(
 
   const membershipIds = [...new Set(groups.flatMap((group) => group.membershipIds))];
   const assignees = await selectAssignees(context, { membershipIds });
-  const assigneesById = new Map(assignees.map((assignee) => [assignee.id, assignee]));
   const absences = await listAbsences(context, { membershipIds, ...range });
+  const absencesByMember = groupBy(absences, (absence) => absence.membershipId);
+  const assigneesById = new Map(
+    assignees.map(({ id, name, roleLabels }) => [
+      id,
+      { name, roleLabels, absences: absencesByMember.get(id) ?? [] },
+    ]),
+  );
 
   return [...groupBy(ruleRows, ({ branch }) => branch.id)].map(([branchId, rows]) => ({
     branch: rows[0].branch,

@@ -123,6 +123,6 @@ export async function listDayGaps(context, actor, branchId, date) {
       id,
       title,
       shiftId: shift.id ?? null,
-      shift: describeShiftValues({ ...shift, branchId, date }),
+      shift: describeShiftValues({ branchId, date, ...shift }),
     }));
 }

@@ -13,7 +13,9 @@ import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { getMember } from '../members/memberLookup.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
+import { isBlockedByTimeEntry } from '../rota/draftDiff.js';
 import { ensureRotaWeek, lockRotaWeeks } from '../rota/rotaWeekLookup.js';
+import { getShiftColumns } from '../shifts/shiftLookup.js';
 import { upsertShifts } from '../shifts/shiftStorage.js';
 import { isSwappable } from '../swaps/swapRules.js';
 import { buildAssignedMessage, buildOfferMessage, buildReleasedMessage } from './coverMessages.js';
@@ -37,7 +39,13 @@ async function lockCoverTarget(tx, actor, target, membershipId = null) {
 
 /** Writes `shift` to both copies, and tells the member who loses it. */
 async function publishShift(tx, shift, branch) {
-  const [previousShift] = await tx.db.select().from(publishedShifts).where(eq(publishedShifts.id, shift.id));
+  const [previousShift] = await tx.db
+    .select(getShiftColumns(publishedShifts))
+    .from(publishedShifts)
+    .where(eq(publishedShifts.id, shift.id));
+  if (isBlockedByTimeEntry({ before: previousShift, after: shift })) {
+    throw createConflictError('shift_has_time_entry', 'Someone has already clocked in for this shift.');
+  }
   await upsertShifts(tx, shifts, [{ ...shift, version: shift.version + 1 }]);
   await upsertShifts(tx, publishedShifts, [shift]);
   await deleteShiftOffers(tx, shift.id);

@@ -1,10 +1,10 @@
 import { groupBy } from '../../lib/collections.js';
-import { listDates } from '../../lib/dates.js';
+import { getWeekday, listDates } from '../../lib/dates.js';
 import { formatTimeRange } from '../../lib/formatting.js';
 import { addMinutes, countMinutesBetween, toInstant, toLocalDateTime } from '../../lib/timeZones.js';
-import { calculateCoverage, isCoveringShift } from '../rota/coverage.js';
+import { calculateCoverage } from '../rota/coverage.js';
 import { doRangesOverlap, getShiftEndDate } from '../shifts/shiftTimes.js';
-import { formatShortfall, listShortfalls, providesRole } from './shortfalls.js';
+import { formatShortfall, listRemainingShortfalls, listShortfalls, providesRole } from './shortfalls.js';
 
 /**
  * @typedef {object} Gap A need that one more person at work would meet or reduce.
@@ -32,26 +32,24 @@ function formatShiftGap(shift, shortfalls) {
   return formatShortfall({ ...shortfall, startTime, endTime });
 }
 
-function listShiftGaps(cover) {
-  const unfilledShifts = cover.shifts.filter(
-    (shift) =>
-      shift.date >= cover.fromDate && shift.date <= cover.toDate && !isCoveringShift(shift, cover.absences),
-  );
-  const shortfalls = unfilledShifts.length > 0 ? listShortfalls(cover) : [];
-  return unfilledShifts.map((shift) => ({
-    id: shift.id,
-    kind: 'shift',
-    date: shift.date,
-    end: shift.end,
-    title: formatShiftGap(shift, shortfalls),
-    shift,
-  }));
+function listShiftGaps({ fromDate, toDate }, unfilledShifts, shortfalls) {
+  return unfilledShifts
+    .filter(({ date }) => date >= fromDate && date <= toDate)
+    .map((shift) => ({
+      id: shift.id,
+      kind: 'shift',
+      date: shift.date,
+      end: shift.end,
+      title: formatShiftGap(shift, shortfalls),
+      shift,
+    }));
 }
 
-function suggestShortfallShift({ start, end, startTime, label }, timezone) {
+function suggestShortfallShift({ date, start, end, startTime, label }, timezone) {
   const minutes = Math.min(countMinutesBetween(start, end), MAX_SUGGESTED_MINUTES);
   const endTime = toLocalDateTime(addMinutes(start, minutes), timezone).time;
   return {
+    date,
     startTime,
     endTime,
     label,
@@ -60,15 +58,17 @@ function suggestShortfallShift({ start, end, startTime, label }, timezone) {
 }
 
 /** Lists the shortfalls that would remain with every unfilled shift filled. */
-function listShortfallGaps(cover) {
-  return listShortfalls(cover, { includesUnfilledShifts: true }).map((shortfall) => ({
-    id: `${shortfall.ruleId}_${shortfall.start.getTime()}`,
-    kind: 'shortfall',
-    date: shortfall.date,
-    end: shortfall.end,
-    title: formatShortfall(shortfall),
-    shift: suggestShortfallShift(shortfall, cover.timezone),
-  }));
+function listShortfallGaps({ timezone }, unfilledShifts, shortfalls) {
+  return shortfalls.flatMap((shortfall) =>
+    listRemainingShortfalls(shortfall, unfilledShifts, timezone).map((remainder) => ({
+      id: `${remainder.ruleId}_${remainder.start.getTime()}`,
+      kind: 'shortfall',
+      date: shortfall.date,
+      end: remainder.end,
+      title: formatShortfall(remainder),
+      shift: suggestShortfallShift(remainder, timezone),
+    })),
+  );
 }
 
 function findMostFrequentTimes(shifts) {
@@ -84,8 +84,8 @@ function listHeadCountGaps({ branch, shifts, absences, fromDate, toDate, timezon
   const shiftsByDate = groupBy(shifts, (shift) => shift.date);
   return listDates(fromDate, toDate).flatMap((date) => {
     const dayShifts = shiftsByDate.get(date) ?? [];
+    if (dayShifts.length >= (branch.minCover[getWeekday(date)] ?? 0)) return [];
     const coverage = calculateCoverage({ date, minCover: branch.minCover, shifts: dayShifts, absences });
-    if (dayShifts.length >= coverage.requiredCount) return [];
     const shift = { ...findMostFrequentTimes(dayShifts), label: '' };
     return {
       id: `${branch.id}_${date}`,
@@ -106,7 +106,11 @@ function listHeadCountGaps({ branch, shifts, absences, fromDate, toDate, timezon
  * @returns {Gap[]}
  */
 export function listGaps(cover, currentTime) {
-  return [...listShiftGaps(cover), ...listShortfallGaps(cover), ...listHeadCountGaps(cover)].filter(
-    (gap) => gap.end > currentTime,
-  );
+  const unfilledShifts = cover.shifts.filter((shift) => !shift.isCovering);
+  const shortfalls = listShortfalls(cover);
+  return [
+    ...listShiftGaps(cover, unfilledShifts, shortfalls),
+    ...listShortfallGaps(cover, unfilledShifts, shortfalls),
+    ...listHeadCountGaps(cover),
+  ].filter((gap) => gap.end > currentTime);
 }

@@ -18,7 +18,7 @@ export async function listWeekShortfalls(context, actor, branchId, weekStart) {
     fromDate: weekStart,
     toDate: addDays(weekStart, 6),
   });
-  return covers.flatMap((cover) => listShortfalls(cover)).map(describeShortfall);
+  return covers.flatMap(listShortfalls).map(describeShortfall);
 }
 
 function applyReassignments(coverShifts, reassignments) {
@@ -26,7 +26,7 @@ function applyReassignments(coverShifts, reassignments) {
     const reassignment = reassignments.find(({ shift }) => shift.id === coverShift.id);
     if (!reassignment) return coverShift;
     const { member } = reassignment;
-    return { ...coverShift, membershipId: member?.id ?? null, assigneeRoleLabels: member?.roleLabels ?? [] };
+    return { ...coverShift, isCovering: member !== null, assigneeRoleLabels: member?.roleLabels ?? [] };
   });
 }
 

@@ -4,7 +4,7 @@ import { formatTimeRange } from '../../lib/formatting.js';
 import { toInstant, toLocalDateTime } from '../../lib/timeZones.js';
 import { getWindowEndDate } from '../assignments/dailyWindows.js';
 import { canWorkLabel, includesLabel, isSameLabel } from '../assignments/roleLabels.js';
-import { isCoveringShift } from '../rota/coverage.js';
+import { doRangesOverlap } from '../shifts/shiftTimes.js';
 
 /** A shift provides a role when it has that label and its assignee can work it. A shift without a label provides the roles on its assignee's profile. */
 export function providesRole({ label, assigneeRoleLabels }, ruleLabel) {
@@ -41,9 +41,9 @@ function listCountSegments(window, ranges) {
   const overlappingRanges = ranges.filter(
     ({ startMs, endMs }) => startMs < window.endMs && endMs > window.startMs,
   );
-  const boundaries = [
-    ...new Set([window, ...overlappingRanges].flatMap(({ startMs, endMs }) => [startMs, endMs])),
-  ]
+  const instants = new Set([window.startMs, window.endMs]);
+  for (const { startMs, endMs } of overlappingRanges) instants.add(startMs).add(endMs);
+  const boundaries = [...instants]
     .filter((boundary) => boundary >= window.startMs && boundary <= window.endMs)
     .sort((first, second) => first - second);
 
@@ -59,20 +59,20 @@ function listCountSegments(window, ranges) {
   return segments;
 }
 
-function buildShortfall(rule, { startMs, endMs, count }, timezone) {
+function buildShortfall({ ruleId, label, requiredCount }, { startMs, endMs, count }, timezone) {
   const [start, end] = [new Date(startMs), new Date(endMs)];
   const { date, time: startTime } = toLocalDateTime(start, timezone);
   const endTime = toLocalDateTime(end, timezone).time;
   return {
-    ruleId: rule.id,
+    ruleId,
     date,
     startTime,
     endTime,
     start,
     end,
-    label: rule.label,
+    label,
     assignedCount: count,
-    requiredCount: rule.minCount,
+    requiredCount,
   };
 }
 
@@ -81,24 +81,35 @@ function buildShortfall(rule, { startMs, endMs, count }, timezone) {
  * Like a shift, a shortfall belongs to the local date on which it starts.
  *
  * @param {import('./coverLookup.js').BranchCover} cover
- * @param {{ includesUnfilledShifts?: boolean }} [options] Counts open shifts, and those of absent members, as cover.
  */
-export function listShortfalls(cover, { includesUnfilledShifts = false } = {}) {
-  const { rules, shifts, absences, fromDate, toDate, timezone } = cover;
+export function listShortfalls({ rules, shifts, fromDate, toDate, timezone }) {
   if (rules.length === 0) return [];
   const windowDates = listDates(addDays(fromDate, -1), toDate);
-  const coveringShifts = shifts.filter((shift) => includesUnfilledShifts || isCoveringShift(shift, absences));
+  const coveringShifts = shifts.filter((shift) => shift.isCovering);
 
   return rules
     .flatMap((rule) => {
+      const requirement = { ruleId: rule.id, label: rule.label, requiredCount: rule.minCount };
       const ranges = coveringShifts.filter((shift) => providesRole(shift, rule.label)).map(toEpochRange);
       return listRuleWindows(rule, windowDates, timezone)
         .flatMap((window) => listCountSegments(toEpochRange(window), ranges))
         .filter(({ count }) => count < rule.minCount)
-        .map((segment) => buildShortfall(rule, segment, timezone));
+        .map((segment) => buildShortfall(requirement, segment, timezone));
     })
     .filter(({ date }) => date >= fromDate && date <= toDate)
     .sort((first, second) => first.start - second.start);
+}
+
+/** Lists the parts of `shortfall` that would remain if `unfilledShifts` were filled. */
+export function listRemainingShortfalls(shortfall, unfilledShifts, timezone) {
+  const ranges = unfilledShifts
+    .filter((shift) => doRangesOverlap(shift, shortfall) && providesRole(shift, shortfall.label))
+    .map(toEpochRange);
+  if (ranges.length === 0) return [shortfall];
+  return listCountSegments(toEpochRange(shortfall), ranges)
+    .map((segment) => ({ ...segment, count: segment.count + shortfall.assignedCount }))
+    .filter(({ count }) => count < shortfall.requiredCount)
+    .map((segment) => buildShortfall(shortfall, segment, timezone));
 }
 
 /** Whether any part of `shortfall` had more people before, when `previousShortfalls` applied. */

@@ -1,7 +1,8 @@
 // In this file `swap` holds the current published shifts, not their snapshots.
 import { createConflictError } from '../../lib/errors.js';
 import { formatDate, getFirstName } from '../../lib/formatting.js';
-import { assessAssignment } from '../assignments/assessAssignment.js';
+import { assessAssignment, findAssignmentBlocker } from '../assignments/assessAssignment.js';
+import { canWorkLabel } from '../assignments/roleLabels.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { isRoleWarning } from '../assignments/warnings/roleLabel.js';
 import { listReassignmentShortfalls } from '../cover/shortfallService.js';
@@ -33,11 +34,15 @@ const listGainedShifts = (swap) => listReassignments(swap).filter(({ membershipI
 export function assessSwap(swap, schedules) {
   const assessments = listGainedShifts(swap).map(({ shift, membershipId, releasedShiftId }) => {
     const schedule = schedules.get(membershipId);
-    return { member: schedule.member, ...assessAssignment(schedule, shift, { releasedShiftId }) };
+    return {
+      member: schedule.member,
+      shift,
+      blocker: findAssignmentBlocker(schedule, shift, { releasedShiftId }),
+    };
   });
   return {
     blockedAssessment: assessments.find(({ blocker }) => blocker),
-    isRoleMismatch: assessments.some(({ warnings }) => warnings.some(isRoleWarning)),
+    isRoleMismatch: assessments.some(({ member, shift }) => !canWorkLabel(member.roleLabels, shift.label)),
   };
 }
 

@@ -9,7 +9,7 @@ import { notifyMembers } from '../notifications/notifyMembers.js';
 import { deferOverlapConstraints } from '../shifts/shiftStorage.js';
 import { listShortfallWarnings } from './swapAssessment.js';
 import { listActiveSwaps } from './swapLookup.js';
-import { buildDoneMessages, buildSupersededMessages } from './swapMessages.js';
+import { buildDoneMessages, buildVoidedMessages } from './swapMessages.js';
 import {
   involvesShift,
   listOtherParticipantIds,
@@ -41,7 +41,7 @@ async function cancelCompetingSwaps(tx, actor, swap) {
   await notifyMembers(
     tx,
     competingSwaps.flatMap((otherSwap) =>
-      buildSupersededMessages(otherSwap, listOtherParticipantIds(actor, otherSwap)),
+      buildVoidedMessages(otherSwap, listOtherParticipantIds(actor, otherSwap)),
     ),
   );
 }

@@ -71,12 +71,8 @@ export function buildClosedMessages(actor, swap, participantIds, status) {
   );
 }
 
-export function buildSupersededMessages(swap, participantIds) {
-  return buildMessages(
-    swap,
-    participantIds,
-    'A swap is no longer possible',
-    () =>
-      `Another swap went through first, so the one for ${formatShift(swap.fromShift ?? swap.toShift)} is off.`,
-  );
+/** For a swap that a competing swap or a member's removal has cancelled. */
+export function buildVoidedMessages(swap, participantIds) {
+  const body = `The ${getSubject(swap)} for ${formatShift(swap.fromShift ?? swap.toShift)} can no longer go ahead.`;
+  return buildMessages(swap, participantIds, `A ${getSubject(swap)} has been cancelled`, () => body);
 }
