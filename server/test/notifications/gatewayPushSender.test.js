@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import express from 'express';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { createLogger } from '../../src/lib/logger.js';
 import { createGatewayPushSender } from '../../src/modules/notifications/gatewayPushSender.js';
+import { startPushGateway } from '../support/pushGateway.js';
 
 const data = { notificationId: 'notification-1' };
 const iosMessage = { pushToken: 'token-1', platform: 'ios', title: 'Title', body: 'Body', data };
@@ -14,22 +13,9 @@ const buildFailureLog = (index, error) => ({
   error,
 });
 
-/** Starts a loopback stand-in for gorush. `sendResponse(res, requestCount)` answers each request. */
-async function startGateway(sendResponse = (res) => res.json({ logs: [] })) {
-  const batches = [];
-  const httpServer = express()
-    .post('/api/push', express.json(), (req, res) => {
-      batches.push(req.body.notifications);
-      sendResponse(res, batches.length);
-    })
-    .listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  onTestFinished(() => httpServer.close());
-
-  const config = {
-    pushGatewayUrl: `http://127.0.0.1:${httpServer.address().port}/`,
-    iosBundleId: 'com.example.app',
-  };
+async function startGateway(sendResponse) {
+  const { batches, url } = await startPushGateway(sendResponse);
+  const config = { pushGatewayUrl: url, iosBundleId: 'com.example.app' };
   return { batches, sender: createGatewayPushSender(config, createLogger('silent')) };
 }
 

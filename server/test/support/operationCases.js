@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { OPERATIONS } from './responseContract.js';
 
 /**
@@ -21,10 +22,16 @@ import { OPERATIONS } from './responseContract.js';
  * @property {string[]} [branchValues] Text that no response to a caller outside `team.branch` may contain.
  */
 
-const caseModules = import.meta.glob('../operations/*.js', { eager: true, import: 'default' });
+const CASE_DIRECTORY_URL = new URL('../operations/', import.meta.url);
+const caseModules = await Promise.all(
+  readdirSync(CASE_DIRECTORY_URL).map((fileName) => import(new URL(fileName, CASE_DIRECTORY_URL).href)),
+);
 
 /** @type {Record<string, OperationCase>} */
-export const CASES_BY_OPERATION_ID = Object.assign({}, ...Object.values(caseModules));
+export const CASES_BY_OPERATION_ID = Object.assign(
+  {},
+  ...caseModules.map((caseModule) => caseModule.default),
+);
 
 /** Each operation of openapi.json that has a case, merged with it. */
 export const OPERATION_CASES = OPERATIONS.filter(

@@ -9,8 +9,12 @@ import { cloneTemplateDatabase } from './templateDatabase.js';
 /** Tuesday 12 January 2027, 09:41 in London. */
 export const DEFAULT_TEST_TIME = '2027-01-12T09:41:00Z';
 
-/** Starts the real server on a new database, with a time that changes only through `setCurrentTime`. */
-export async function startTestServer({ environment, logger = createLogger('error') } = {}) {
+/** Creates a context on a new database, which `destroyContext` drops. */
+export async function createTestContext({
+  environment,
+  logger = createLogger('error'),
+  getCurrentTime,
+} = {}) {
   const databaseName = await cloneTemplateDatabase();
   const config = readConfig({
     DATABASE_URL: buildDatabaseUrl(databaseName),
@@ -19,8 +23,23 @@ export async function startTestServer({ environment, logger = createLogger('erro
     PORT: '0',
     ...environment,
   });
+  const context = await createContext({ config, logger, getCurrentTime });
+
+  async function destroyContext() {
+    await context.pool.end();
+    await dropDatabase(databaseName);
+  }
+
+  return { context, destroyContext };
+}
+
+/** Starts the real server on a new database, with a time that changes only through `setCurrentTime`. */
+export async function startTestServer(options) {
   let currentTime = DEFAULT_TEST_TIME;
-  const context = await createContext({ config, logger, getCurrentTime: () => new Date(currentTime) });
+  const { context, destroyContext } = await createTestContext({
+    ...options,
+    getCurrentTime: () => new Date(currentTime),
+  });
   const { port, stopServer } = await startServer(context);
   const url = `http://127.0.0.1:${port}`;
 
@@ -34,8 +53,7 @@ export async function startTestServer({ environment, logger = createLogger('erro
     },
     async stopServer() {
       await stopServer();
-      await context.pool.end();
-      await dropDatabase(databaseName);
+      await destroyContext();
     },
   };
 }
