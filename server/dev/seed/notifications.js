@@ -1,4 +1,4 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, gte, isNotNull } from 'drizzle-orm';
 import { expenses } from '../../src/db/schema/expenses.js';
 import { notifications } from '../../src/db/schema/notifications.js';
 import { publishedShifts, rotaWeeks } from '../../src/db/schema/rota.js';
@@ -12,9 +12,8 @@ const UNREAD_DAY_COUNT = 2;
 
 const findById = (recordsByKey, id) => Object.values(recordsByKey).find((record) => record.id === id);
 
-/** The messages that publishing the current week would have sent. */
+/** The messages that publishing the current and later weeks would have sent. */
 async function listRotaMessages(tx, demo) {
-  const createdAt = toInstant(addDays(demo.weekStart, -4), '16:05', demo.organisation.timezone);
   const rows = await tx.db
     .select({ shift: publishedShifts, rotaWeek: rotaWeeks })
     .from(publishedShifts)
@@ -22,7 +21,7 @@ async function listRotaMessages(tx, demo) {
     .where(
       and(
         eq(rotaWeeks.orgId, demo.organisation.id),
-        eq(rotaWeeks.weekStart, demo.weekStart),
+        gte(rotaWeeks.weekStart, demo.weekStart),
         isNotNull(publishedShifts.membershipId),
       ),
     );
@@ -36,7 +35,9 @@ async function listRotaMessages(tx, demo) {
       changes: groupRows.map((row) => ({ before: null, after: row.shift })),
       membershipId: shift.membershipId,
     });
-    return { ...message, createdAt };
+    const date =
+      rotaWeek.weekStart === demo.weekStart ? addDays(demo.weekStart, -4) : addDays(demo.today, -1);
+    return { ...message, createdAt: toInstant(date, '16:05', demo.organisation.timezone) };
   });
 }
 
