@@ -19,8 +19,8 @@ test(
     await pressButton(staffPage, 'Submit expense');
     await pressButton(staffPage, /^Taxi home/);
 
-    const managerPage = await openDevice(team.manager, '/inbox');
-    await pressButton(managerPage, /^Tom Hale claimed £18.40/);
+    const managerPage = await openDevice(team.manager, '/actions');
+    await pressButton(managerPage, /^Expense · £18.40/);
     await expect(getControl(managerPage, 'button', 'Open Receipt').locator('img')).toHaveAttribute(
       'src',
       /^data:image\/jpeg/,

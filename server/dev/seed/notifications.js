@@ -25,7 +25,7 @@ async function listRotaMessages(tx, demo) {
         isNotNull(publishedShifts.membershipId),
       ),
     );
-  const groups = groupBy(rows, ({ shift }) => `${shift.branchId}:${shift.membershipId}`);
+  const groups = groupBy(rows, ({ shift }) => `${shift.rotaWeekId}:${shift.membershipId}`);
 
   return [...groups.values()].map((groupRows) => {
     const [{ rotaWeek, shift }] = groupRows;

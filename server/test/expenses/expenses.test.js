@@ -90,13 +90,13 @@ describe('decision', () => {
     expect(response.body).toMatchObject({ date: '2026-12-18', payDate: '2027-01-12' });
   });
 
-  it('notifies the member of the rejection reason', async () => {
+  it('notifies the member of a rejection without quoting the reason', async () => {
     const expense = await createExpense(team);
 
     await team.manager.client.post(`/expenses/${expense.id}/reject`, { reason: 'Wrong receipt' });
 
     expect(await listMemberNotifications(server, team.staff)).toMatchObject([
-      { title: 'Maya rejected your £18.40 expense', body: 'Wrong receipt' },
+      { title: 'Maya rejected your £18.40 expense', body: 'Open it to see why.' },
     ]);
   });
 

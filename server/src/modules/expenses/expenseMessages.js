@@ -9,7 +9,8 @@ export const formatCategory = ({ category }) => `${category[0].toUpperCase()}${c
 
 export const getExpensePath = (expense) => `/expenses/${expense.id}`;
 
-const formatSummary = (expense) => `${formatCategory(expense)} · ${expense.note || formatDate(expense.date)}`;
+// Messages omit `note` and `reason`, because typed text can mention sickness.
+const formatSummary = (expense) => `${formatCategory(expense)} on ${formatDate(expense.date)}.`;
 
 export function buildSubmissionMessage(expense, approverId) {
   return {
@@ -26,7 +27,7 @@ export function buildDecisionMessage(expense) {
     membershipId: expense.membershipId,
     kind: 'expense',
     title: `${getFirstName(expense.deciderName)} ${expense.status} your ${formatAmount(expense)} expense`,
-    body: expense.reason ?? formatSummary(expense),
+    body: expense.status === 'rejected' ? 'Open it to see why.' : formatSummary(expense),
     path: getExpensePath(expense),
   };
 }
