@@ -5,11 +5,11 @@ import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays } from '../../lib/dates.js';
 import { createForbiddenError } from '../../lib/errors.js';
-import { hasBranchPermission } from '../../lib/permissions.js';
+import { hasPermission } from '../../lib/permissions.js';
 import { toInstant, toLocalDate, toLocalDateTime } from '../../lib/timeZones.js';
 import { listAbsences } from '../absences/absenceLookup.js';
 import { isAssigneeAway } from '../absences/absenceRules.js';
-import { getBranch } from '../branches/branchLookup.js';
+import { resolveBranchIds } from '../branches/branchLookup.js';
 import { listMembersByIds } from '../members/memberLookup.js';
 import { canViewTime } from '../timeEntries/entryAccess.js';
 import { ATTENDANCE_STATUSES, getAttendance } from './attendance.js';
@@ -97,10 +97,8 @@ const compareAttendance = (first, second) =>
 
 /** Lists everyone who is rostered or has clocked in today, at `branchId` or at all the actor's branches. */
 export async function listAttendance(context, actor, branchId) {
-  const branchIds = branchId ? [(await getBranch(context, actor, branchId)).id] : actor.accessibleBranchIds;
-  if (
-    !['time.approve', 'staff.view'].some((permission) => hasBranchPermission(actor, permission, branchIds))
-  ) {
+  const branchIds = await resolveBranchIds(context, actor, branchId);
+  if (!['time.approve', 'staff.view'].some((permission) => hasPermission(actor, permission))) {
     throw createForbiddenError();
   }
   const { shifts, entries } = await loadDay(context, actor.organisation.timezone, branchIds);

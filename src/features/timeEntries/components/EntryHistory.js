@@ -5,7 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../../../components';
 import { formatDate } from '../../../lib/dateFormats';
+import { formatRelativeDateTime } from '../../../lib/relativeDates';
 import { formatList } from '../../../lib/textFormats';
+import { useToday } from '../../session';
 import { formatEntryRange } from '../lib/entryTimes';
 
 const CHANGE_KINDS = {
@@ -33,9 +35,9 @@ function formatTimes(times, otherTimes) {
     .join(', ');
 }
 
-function describeChange({ authorName, date, time, previousTimes, newTimes, reason }) {
+function describeChange({ authorName, date, time, previousTimes, newTimes, reason }, today) {
   const lines = [
-    `${authorName} · ${formatDate(date)}, ${time}`,
+    `${authorName} · ${formatRelativeDateTime({ date, time }, today)}`,
     previousTimes && `Was ${formatTimes(previousTimes, newTimes)}`,
     newTimes && `Set to ${formatTimes(newTimes, previousTimes)}`,
     reason && `“${reason}”`,
@@ -44,6 +46,7 @@ function describeChange({ authorName, date, time, previousTimes, newTimes, reaso
 }
 
 export function EntryHistory({ history }) {
+  const today = useToday();
   return (
     <>
       <SectionHeader title="History" />
@@ -54,7 +57,7 @@ export function EntryHistory({ history }) {
             <ListRow
               key={change.id}
               title={label}
-              subtitle={describeChange(change)}
+              subtitle={describeChange(change, today)}
               leading={<IconTile icon={icon} tone={tone} />}
             />
           );
