@@ -14,7 +14,7 @@ function UncoveredShifts({ shifts }) {
   const navigation = useNavigation();
   return (
     <>
-      <SectionHeader title="Shifts that need cover" />
+      <SectionHeader title="Shifts affected" />
       <RowGroup>
         {shifts.map((shift) => (
           <AffectedShiftRow

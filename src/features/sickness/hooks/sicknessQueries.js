@@ -45,7 +45,8 @@ function useEpisodeMutation(mutationFn) {
   const queryClient = useQueryClient();
 
   function updateCaches(episode) {
-    queryClient.setQueryData(sicknessKeys.detail(episode.id), episode);
+    // An entry created by `setQueryData` has no `meta.topics`, so only an existing one is replaced.
+    queryClient.setQueryData(sicknessKeys.detail(episode.id), (cachedEpisode) => cachedEpisode && episode);
     replacePagedItem(queryClient, sicknessKeys.lists, episode);
     prependPagedItem(queryClient, sicknessKeys.list({ membershipId: episode.membershipId }), episode);
   }
