@@ -18,6 +18,14 @@ describe('join form', () => {
     },
   );
 
+  it('replaces typed characters with a pasted code', async () => {
+    await fillField('Join code', 'AB');
+
+    await fillField('Join code', 'ABk7qm-2xpd');
+
+    expect(screen.getByLabelText('Join code')).toHaveDisplayValue('K7QM2XPD');
+  });
+
   it('keeps an unrecognised code beside its error', async () => {
     const message = 'Code not recognised';
     apiMock

@@ -27,7 +27,9 @@ export function CodeField({ control, name, label, hint, autoFocus = false }) {
   }, [value]);
 
   function changeText(text) {
-    const code = extractCode(text);
+    // A paste lands after the existing characters, which a complete code replaces.
+    const appendedCode = text.startsWith(value) ? extractCode(text.slice(value.length)) : '';
+    const code = appendedCode.length === CODE_LENGTH ? appendedCode : extractCode(text);
     // Updating both in one render stops the native input from reverting to the previous text.
     inputRef.current.setValue(code);
     onChange(code);

@@ -9,7 +9,10 @@ const NEW_ROLE = { name: '', permissions: [], memberCount: 0 };
 
 /** Edits `role`, or creates one when it is undefined. `onDone` is called after a save or a deletion. */
 export function RoleForm({ role = NEW_ROLE, onDone }) {
-  const form = useForm({ defaultValues: { name: role.name, permissions: role.permissions } });
+  const form = useForm({
+    values: { name: role.name, permissions: role.permissions },
+    resetOptions: { keepDirtyValues: true },
+  });
   const saveMutation = useSaveRoleMutation();
   const { isDirty } = form.formState;
   const holdersText = formatCount(role.memberCount, 'person', 'people');
