@@ -9,7 +9,7 @@ export function registerDocumentRoutes(router, context) {
     '/members/:id/documents',
     defineOperation({
       operationId: 'listDocuments',
-      summary: "List a member's documents, newest first",
+      summary: "List a member's documents, oldest first",
       params: idParamsSchema,
       responses: { 200: z.array(documentSchema) },
     }),

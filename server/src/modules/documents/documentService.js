@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { lockMemberships } from '../../db/locks.js';
 import { documents } from '../../db/schema/documents.js';
 import { files } from '../../db/schema/files.js';
@@ -28,7 +28,7 @@ function selectDocuments(context, actor, condition) {
     .from(documents)
     .innerJoin(files, eq(files.id, documents.fileId))
     .where(and(eq(files.orgId, actor.orgId), condition))
-    .orderBy(desc(documents.uploadedAt), documents.title);
+    .orderBy(documents.uploadedAt, documents.title);
 }
 
 function describeDocument(actor, member, document) {

@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, count, eq, getTableColumns, gte, lte, sum } from 'drizzle-orm';
+import { and, arrayOverlaps, count, eq, getTableColumns, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isAfterCursor, selectPage } from '../../db/pagination.js';
 import { expenses } from '../../db/schema/expenses.js';
@@ -45,17 +45,10 @@ export async function getExpense(context, actor, expenseId) {
   return describeExpense(actor, await getExpenseRow(context, actor, expenseId));
 }
 
-export async function listExpensePage(
-  context,
-  actor,
-  { scope, status, membershipId, fromDate, toDate, cursor },
-) {
+export async function listExpensePage(context, actor, { scope, status, cursor }) {
   const condition = and(
     buildScopeCondition(actor, scope),
     status && eq(expenses.status, status),
-    membershipId && eq(expenses.membershipId, membershipId),
-    fromDate && gte(expenses.payDate, fromDate),
-    toDate && lte(expenses.payDate, toDate),
     isAfterCursor(expenses, cursor),
   );
   const { items, nextCursor } = await selectPage(selectExpenses(context, actor, condition), expenses);

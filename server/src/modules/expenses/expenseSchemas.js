@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { cursorSchema } from '../../db/pagination.js';
 import { expenseCategoryEnum, expenseStatusEnum } from '../../db/schema/expenses.js';
 import {
-  createDateRangeCheck,
   createTypedNumberSchema,
   dateSchema,
   idSchema,
@@ -21,15 +20,10 @@ export const expenseScopeQuerySchema = z.object({
     .meta({ description: "`team` is the members of the caller's branches, and needs `expense.approve`." }),
 });
 
-export const expenseListQuerySchema = expenseScopeQuerySchema
-  .extend({
-    status: statusSchema.optional(),
-    membershipId: idSchema.optional(),
-    fromDate: dateSchema.optional().meta({ description: 'The earliest `payDate`.' }),
-    toDate: dateSchema.optional().meta({ description: 'The latest `payDate`.' }),
-    cursor: cursorSchema,
-  })
-  .superRefine(createDateRangeCheck('fromDate', 'toDate'));
+export const expenseListQuerySchema = expenseScopeQuerySchema.extend({
+  status: statusSchema.optional(),
+  cursor: cursorSchema,
+});
 
 export const expenseBodySchema = z
   .object({

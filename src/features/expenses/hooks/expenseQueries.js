@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { prependPagedItem, removePagedItem, replacePagedItem } from '../../../api/pagedCache';
 import { PAGED_QUERY_OPTIONS } from '../../../api/pagination';
 import {
   approveExpense,
@@ -47,20 +48,38 @@ export function useExpenseQuery(expenseId) {
   });
 }
 
-/** @param {Function} mutationFn Resolves to the changed expense. */
-function useExpenseMutation(mutationFn) {
+export function useSubmitExpenseMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: submitExpense,
+    meta,
+    onSuccess: (expense) =>
+      prependPagedItem(queryClient, expenseKeys.list({ scope: 'own', status: null }), expense),
+  });
+}
+
+/** @param {Function} mutationFn Resolves to the decided expense. */
+function useDecisionMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
     meta,
-    onSuccess: (expense) => queryClient.setQueryData(expenseKeys.detail(expense.id), expense),
+    onSuccess(expense) {
+      queryClient.setQueryData(expenseKeys.detail(expense.id), expense);
+      replacePagedItem(queryClient, expenseKeys.lists, expense);
+    },
   });
 }
 
-export const useSubmitExpenseMutation = () => useExpenseMutation(submitExpense);
+export const useApproveExpenseMutation = () => useDecisionMutation(approveExpense);
 
-export const useApproveExpenseMutation = () => useExpenseMutation(approveExpense);
+export const useRejectExpenseMutation = () => useDecisionMutation(rejectExpense);
 
-export const useRejectExpenseMutation = () => useExpenseMutation(rejectExpense);
-
-export const useWithdrawExpenseMutation = () => useMutation({ mutationFn: withdrawExpense, meta });
+export function useWithdrawExpenseMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: withdrawExpense,
+    meta,
+    onSuccess: (_data, expenseId) => removePagedItem(queryClient, expenseKeys.lists, expenseId),
+  });
+}

@@ -1,21 +1,18 @@
 import { View } from 'react-native';
 import { AppText, IconTile, Touchable } from '../../../components';
-import { formatDate } from '../../../lib/dateFormats';
-import { countDaysBetween } from '../../../lib/dates';
+import { formatRelativeDateTime } from '../../../lib/relativeDates';
 import { createStyleHook } from '../../../theme';
 import { useMarkNotificationReadMutation } from '../hooks/inboxQueries';
 import { useOpenPath } from '../hooks/useOpenPath';
 import { NOTIFICATION_KINDS } from '../lib/notificationKinds';
 
-const RECENT_DAY_NAMES = ['Today', 'Yesterday'];
-
 export function NotificationRow({ notification, today }) {
   const styles = useStyles();
   const openPath = useOpenPath();
   const markReadMutation = useMarkNotificationReadMutation();
-  const { id, kind, title, body, path, date, time, isRead } = notification;
+  const { id, kind, title, body, path, isRead } = notification;
   const { icon, tone } = NOTIFICATION_KINDS[kind];
-  const timeText = `${RECENT_DAY_NAMES[countDaysBetween(date, today)] ?? formatDate(date)}, ${time}`;
+  const timeText = formatRelativeDateTime(notification, today);
 
   function openNotification() {
     if (!isRead) markReadMutation.mutate(id);
