@@ -46,7 +46,7 @@ test('branch choice and location check', async ({ demo, openDevice }) => {
   await pressButton(page, "I'm at another branch");
   await saveScreenshot(page, 'clock-6-branch');
   await pressButton(page, /^Station Road/);
-  await getText(page, /500 m from/).waitFor();
+  await getText(page, "You're 500 m away").waitFor();
   await saveScreenshot(page, 'clock-7-location');
 });
 

@@ -83,6 +83,6 @@ it('filters Today by the pressed count', async () => {
 
   await pressButton('Late, 1');
 
-  expect(screen.getByText('09:30 – 17:00 · 11 min late')).toBeVisible();
+  expect(screen.getByText('11 min late')).toBeVisible();
   expect(screen.queryByText('Leah Brooks')).toBeNull();
 });

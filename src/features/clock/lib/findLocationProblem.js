@@ -20,7 +20,7 @@ export function findLocationProblem(branch, position) {
   const distanceM = getDistance(position, branch);
   if (distanceM <= branch.radiusM) return null;
   return {
-    title: `You're ${formatDistance(distanceM)} from the branch`,
+    title: `You're ${formatDistance(distanceM)} away`,
     message: `${branch.name} expects clock-ins within ${branch.radiusM} m. If you are there, check that precise location is on.`,
   };
 }

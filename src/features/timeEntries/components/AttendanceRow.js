@@ -22,6 +22,8 @@ function describeTime({ status, shift, sinceDate, sinceTime }, today) {
 export function AttendanceRow({ attendance, today, branchName }) {
   const navigation = useNavigation();
   const { name, status, lateMinutes, entryId, shift } = attendance;
+  const { label, tone } = ATTENDANCE_STATUS_PROPS[status];
+  const latenessText = lateMinutes > 0 && `${formatDuration(lateMinutes)} late`;
   const openRecord = () =>
     entryId
       ? navigation.navigate('TimeEntry', { id: entryId })
@@ -31,12 +33,8 @@ export function AttendanceRow({ attendance, today, branchName }) {
     <ListRow
       leading={<MemberAvatar name={name} />}
       title={name}
-      subtitle={joinDetails(
-        describeTime(attendance, today),
-        lateMinutes > 0 && `${formatDuration(lateMinutes)} late`,
-        branchName,
-      )}
-      trailing={<StatusLabel {...ATTENDANCE_STATUS_PROPS[status]} />}
+      subtitle={joinDetails(describeTime(attendance, today), status !== 'late' && latenessText, branchName)}
+      trailing={<StatusLabel label={status === 'late' ? latenessText : label} tone={tone} />}
       onPress={entryId || shift ? openRecord : undefined}
     />
   );

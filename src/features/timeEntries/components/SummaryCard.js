@@ -8,12 +8,14 @@ export function SummaryCard({ record, date, statusProps, children }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <MemberAvatar name={record.memberName} />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong">{record.memberName}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {joinDetails(formatDate(date), record.branchName)}
-          </AppText>
+        <View style={styles.member}>
+          <MemberAvatar name={record.memberName} />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{record.memberName}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {joinDetails(formatDate(date), record.branchName)}
+            </AppText>
+          </View>
         </View>
         <StatusLabel {...statusProps} />
       </View>
@@ -37,8 +39,9 @@ export function SummaryFigure({ value, label, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  texts: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 10, columnGap: 4 },
+  member: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flexShrink: 1 },
   figureLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   figure: {
     flexGrow: 1,
