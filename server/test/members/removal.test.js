@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { unavailablePeriods } from '../../src/db/schema/availability.js';
 import { calendarFeeds } from '../../src/db/schema/calendarFeeds.js';
 import { leaveRequests } from '../../src/db/schema/leave.js';
 import { devices } from '../../src/db/schema/notifications.js';
@@ -7,6 +8,7 @@ import { publishedShifts, shifts } from '../../src/db/schema/rota.js';
 import { swapRequests } from '../../src/db/schema/swaps.js';
 import { timeEntries } from '../../src/db/schema/timeEntries.js';
 import { createLeaveRequest } from '../factories/absences.js';
+import { createUnavailablePeriod } from '../factories/cover.js';
 import { insertRow } from '../factories/rows.js';
 import { createPublishedShift } from '../factories/shifts.js';
 import { createSwapOffer } from '../factories/swaps.js';
@@ -101,6 +103,14 @@ describe('POST /members/:id/remove', () => {
 
     expect(await server.db.$count(devices, eq(devices.membershipId, membershipId))).toBe(0);
     expect(await server.db.$count(calendarFeeds, eq(calendarFeeds.membershipId, membershipId))).toBe(0);
+  });
+
+  it("deletes the member's unavailable periods", async () => {
+    const period = await createUnavailablePeriod(team);
+
+    await postRemoval(team.staff);
+
+    expect(await reloadRow(unavailablePeriods, period)).toBeUndefined();
   });
 
   it('returns 403 when a Manager removes an Owner', async () => {

@@ -13,6 +13,7 @@ import {
 } from '../../features/members';
 import { MemberStatistics } from '../../features/reports';
 import { useProfile } from '../../features/session';
+import { MemberSickness } from '../../features/sickness';
 import { MemberAccessSection } from './MemberAccessSection';
 import { MemberInviteRow } from './MemberInviteRow';
 import { MemberRecordLinks } from './MemberRecordLinks';
@@ -56,6 +57,7 @@ function MemberProfile({ member, isOwn }) {
         <>
           <MemberContracts member={member} />
           <MemberDocuments membershipId={member.id} />
+          <MemberSickness membershipId={member.id} />
         </>
       )}
       {member.canEditAccess && <MemberAccessSection member={member} />}

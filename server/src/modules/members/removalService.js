@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { unavailablePeriods } from '../../db/schema/availability.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { organisations } from '../../db/schema/organisations.js';
 import { toLocalDate } from '../../lib/timeZones.js';
@@ -32,6 +33,8 @@ export async function applyRemoval(tx, member) {
   await flagOpenEntry(tx, member);
   await revokeMemberDevices(tx, member.id);
   await revokeCalendarFeed(tx, member.id);
+  // These rows hold private notes, and payroll does not need them.
+  await tx.db.delete(unavailablePeriods).where(eq(unavailablePeriods.membershipId, member.id));
   disconnectMembers(tx, [member.id]);
   broadcastToOrganisation(tx, member.orgId, ['members']);
 }

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { prependPagedItem, removePagedItem } from '../../../api/pagedCache';
 import { PAGED_QUERY_OPTIONS } from '../../../api/pagination';
 import {
   deleteAnnouncement,
@@ -14,17 +15,6 @@ const announcementKeys = {
 };
 const queryMeta = { topics: ['announcements', 'members', 'organisation'] };
 const meta = { topics: ['announcements'] };
-
-const omitItem = (items, announcementId) => items.filter(({ id }) => id !== announcementId);
-
-/** Replaces the items of each cached page with `updateItems(items, pageIndex)`. */
-function updateFeed(queryClient, updateItems) {
-  const updatePage = (page, pageIndex) => ({ ...page, items: updateItems(page.items, pageIndex) });
-  queryClient.setQueryData(
-    announcementKeys.feed,
-    (feed) => feed && { ...feed, pages: feed.pages.map(updatePage) },
-  );
-}
 
 export function useAnnouncementsQuery() {
   return useInfiniteQuery({
@@ -48,15 +38,11 @@ export const useMarkAnnouncementsReadMutation = () =>
 
 export function usePostAnnouncementMutation() {
   const queryClient = useQueryClient();
-
-  // A socket event can have refetched the new announcement before the response arrives.
-  function prependAnnouncement(announcement) {
-    updateFeed(queryClient, (items, pageIndex) =>
-      pageIndex === 0 ? [announcement, ...omitItem(items, announcement.id)] : items,
-    );
-  }
-
-  return useMutation({ mutationFn: postAnnouncement, meta, onSuccess: prependAnnouncement });
+  return useMutation({
+    mutationFn: postAnnouncement,
+    meta,
+    onSuccess: (announcement) => prependPagedItem(queryClient, announcementKeys.feed, announcement),
+  });
 }
 
 export function useDeleteAnnouncementMutation() {
@@ -64,6 +50,6 @@ export function useDeleteAnnouncementMutation() {
   return useMutation({
     mutationFn: deleteAnnouncement,
     meta,
-    onSuccess: (_data, announcementId) => updateFeed(queryClient, (items) => omitItem(items, announcementId)),
+    onSuccess: (_data, announcementId) => removePagedItem(queryClient, announcementKeys.feed, announcementId),
   });
 }

@@ -18,7 +18,7 @@ export function MemberHero({ member, isOwn }) {
           <AppText variant="subtitle" color="onHero">
             {member.name}
           </AppText>
-          <AppText variant="caption" color="onHero">
+          <AppText variant="caption" color="onHero" style={styles.branches}>
             {formatList(member.branchNames)}
           </AppText>
         </View>
@@ -45,5 +45,7 @@ export function MemberHero({ member, isOwn }) {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1, paddingRight: 32 },
+  texts: { flex: 1 },
+  // Keeps the small text clear of the gradient's light corner.
+  branches: { paddingRight: 24 },
 });
