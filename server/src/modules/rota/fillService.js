@@ -4,6 +4,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { lockMemberships } from '../../db/locks.js';
 import { rotaWeeks, shifts } from '../../db/schema/rota.js';
 import { runTransaction } from '../../db/transaction.js';
+import { groupBy } from '../../lib/collections.js';
 import { addDays, getWeekStart } from '../../lib/dates.js';
 import { createConflictError } from '../../lib/errors.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
@@ -33,6 +34,15 @@ async function ensureRotaWeekIds(tx, branch, dates) {
     .from(rotaWeeks)
     .where(and(eq(rotaWeeks.branchId, branch.id), inArray(rotaWeeks.weekStart, weekStarts)));
   return new Map(rows.map(({ id, weekStart }) => [weekStart, id]));
+}
+
+/** Adds `start` and `end` to each item. Time zone conversion is slow, so items with equal times share one. */
+function attachInstants(items, timezone) {
+  const itemsByTimes = groupBy(items, ({ date, startTime, endTime }) => `${date} ${startTime} ${endTime}`);
+  return [...itemsByTimes.values()].flatMap((equalItems) => {
+    const instants = resolveShiftInstants(equalItems[0], timezone);
+    return equalItems.map((item) => ({ ...item, ...instants }));
+  });
 }
 
 /** Sorts `candidates` into shifts to add and notices. Each assigned shift is appended to its member's schedule. */
@@ -82,14 +92,15 @@ export async function addDraftShifts(tx, actor, branch, items) {
     fromDate: dates[0],
     toDate: dates.at(-1),
   });
-  const candidates = listMissingItems(items, existingShifts).map((item) => ({
-    ...item,
-    ...resolveShiftInstants(item, actor.organisation.timezone),
-    id: randomUUID(),
-    orgId: branch.orgId,
-    branchId: branch.id,
-    rotaWeekId: weekIdsByStart.get(getWeekStart(item.date)),
-  }));
+  const candidates = attachInstants(listMissingItems(items, existingShifts), actor.organisation.timezone)
+    .sort((first, second) => first.start - second.start)
+    .map((item) => ({
+      ...item,
+      id: randomUUID(),
+      orgId: branch.orgId,
+      branchId: branch.id,
+      rotaWeekId: weekIdsByStart.get(getWeekStart(item.date)),
+    }));
 
   const { addedShifts, openedShifts, skippedShifts } = planShifts(candidates, schedules);
   await upsertShifts(tx, shifts, addedShifts);

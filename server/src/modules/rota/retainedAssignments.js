@@ -1,4 +1,4 @@
-import { assessAssignment } from '../assignments/assessAssignment.js';
+import { findAssignmentBlocker } from '../assignments/assessAssignment.js';
 
 /**
  * Returns why a copied, repeated or restored shift cannot keep its assignee, or null. Sickness is no reason:
@@ -6,5 +6,5 @@ import { assessAssignment } from '../assignments/assessAssignment.js';
  */
 export function findRetentionBlocker(schedule, shift) {
   const absences = schedule.absences.filter(({ kind }) => kind === 'leave');
-  return assessAssignment({ ...schedule, absences }, shift, { draftRotaWeekId: shift.rotaWeekId }).blocker;
+  return findAssignmentBlocker({ ...schedule, absences }, shift, { draftRotaWeekId: shift.rotaWeekId });
 }
