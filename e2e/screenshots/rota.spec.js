@@ -15,6 +15,7 @@ test('rota grid and publish review', async ({ demo, openDevice }) => {
   await page.mouse.up();
   await getText(page, 'Undo').waitFor();
   await saveScreenshot(page, 'rota-dropped');
+  await pressButton(page, 'Undo');
   await pressButton(page, 'Publish');
   await saveScreenshot(page, 'rota-publish');
   await pressButton(page, 'Close');

@@ -31,6 +31,37 @@ it("names a sick member's absence once, on their shift", async () => {
   expect(screen.getByLabelText(/09:00 – 17:00, Dispenser, Sick$/)).toBeVisible();
 });
 
+it('shows shortfalls, unavailability and the planned cost with the grid', async () => {
+  const period = { date: '2027-01-14', startTime: '17:00', endTime: '20:00' };
+  apiMock
+    .onGet('/branches/branch-1/shortfalls')
+    .reply(200, [{ ...period, message: 'No pharmacist 17:00 – 20:00' }]);
+  apiMock
+    .onGet('/branches/branch-1/unavailability')
+    .reply(200, [{ ...period, membershipId: 'member-2', isAllDay: false }]);
+  apiMock
+    .onGet('/reports/planned-cost')
+    .reply(200, { currency: 'GBP', plannedMinutes: 450, unpricedMinutes: 0, payPence: 9750 });
+
+  await renderRota();
+
+  expect(await screen.findByText('Thu · No pharmacist 17:00 – 20:00')).toBeVisible();
+  expect(screen.getByLabelText('Thursday 14 January, cover 0 of 0, gap')).toBeVisible();
+  expect(
+    await screen.findByLabelText(/^Tom Hale, Thursday 14 January, Can't work 17:00 – 20:00/),
+  ).toBeVisible();
+  expect(await screen.findByText(/£97\.50/)).toBeVisible();
+});
+
+it('opens Find cover from an open shift', async () => {
+  await renderRota({ shifts: [buildRotaShift({ membershipId: null })] });
+  await pressButton(/^Open shifts, Wednesday 13 January, 09:00/);
+
+  await pressButton('Find cover');
+
+  expect(await screen.findByRole('heading', { name: 'Find cover' })).toBeVisible();
+});
+
 it('returns from an empty week to the current one with Today', async () => {
   await renderRota({}, '/rota?date=2027-02-03');
   await screen.findByText('No shifts yet – add one or apply a pattern');

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { buildRotaShift, buildRotaWeek } from '../factories/rotaWeeks';
 import { advanceTime, pressButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { apiMock, renderApp } from '../support/renderApp';
 import { mockRotaWeek } from '../support/rotaApi';
 
 const PERSIST_DELAY_MS = 2500;
@@ -25,6 +25,12 @@ it("lists the member's own row first, with no editing controls", async () => {
 
   expect(rowTitles.map((title) => title.props.children)).toEqual(['You', 'Amara', 'Tom']);
   expect(screen.queryByLabelText(/add shift|Copy last week/)).toBeNull();
+});
+
+it('opens the details of a tapped shift', async () => {
+  await pressButton(/^Tom Hale, Wednesday 13 January/);
+
+  expect(apiMock.history.get.map(({ url }) => url)).toContain('/shifts/shift-1');
 });
 
 it('explains an unpublished week', async () => {

@@ -6,6 +6,7 @@ import { useCallback, useState } from 'react';
 import { Button, IconButton } from '../../components';
 import { useBranchUnavailabilityQuery } from '../../features/availability';
 import { DayView, useShortfallsQuery } from '../../features/cover';
+import { PlannedCost } from '../../features/reports';
 import {
   CopyLastWeekButton,
   EmptyWeek,
@@ -52,6 +53,7 @@ export function ManagerRota({ branchPicker, period, week }) {
         key={rotaWeek.id}
         rotaWeek={rotaWeek}
         unavailability={unavailability}
+        summary={<PlannedCost {...week} />}
         onShiftPress={editShift}
         onCellPress={addShiftToCell}
       />

@@ -15,6 +15,7 @@ function describeShift(cell, shift) {
     formatTimeRange(shift),
     shift.label,
     shift.absenceLabel,
+    shift.hasUnavailability && 'limited availability',
     shift.state === 'draft' && 'unpublished',
   ]
     .filter(Boolean)

@@ -3,12 +3,13 @@ import { AppText, StatusLabel } from '../../../components';
 import { getCoolTone, GUTTER } from '../../../theme';
 import { needsCover } from '../lib/shiftStates';
 
-/** The key to the tones of `shifts`. */
-export function GridFooter({ shifts, canEdit }) {
+/** `summary`, followed by the legend for the tones of `shifts`. */
+export function GridFooter({ shifts, canEdit, summary }) {
   const roleLabels = [...new Set(shifts.map((shift) => shift.label))].filter(Boolean).sort();
 
   return (
     <View style={styles.footer}>
+      {summary}
       <View aria-hidden style={styles.legend}>
         {roleLabels.map((label) => (
           <StatusLabel key={label} label={label} tone={getCoolTone(label)} />
@@ -25,6 +26,6 @@ export function GridFooter({ shifts, canEdit }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: 10, padding: GUTTER },
+  footer: { alignItems: 'center', gap: 10, padding: GUTTER },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 4 },
 });

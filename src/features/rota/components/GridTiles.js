@@ -39,6 +39,11 @@ export function ShiftTile({ shift }) {
           {shift.absenceLabel}
         </GridText>
       )}
+      {shift.hasUnavailability && !shift.absenceLabel && (
+        <View style={styles.unavailabilityIcon}>
+          <Ban size={9} strokeWidth={3} color={foreground} />
+        </View>
+      )}
       {Boolean(shift.note) && <View style={[styles.noteDot, { backgroundColor: foreground }]} />}
     </View>
   );
@@ -65,6 +70,7 @@ export function MarkerTile({ marker }) {
 const useStyles = createStyleHook(({ colors, radii }) => ({
   tile: { height: TILE_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: radii.shift },
   draft: { borderWidth: 1, borderStyle: 'dashed', backgroundColor: colors.surface },
+  unavailabilityIcon: { position: 'absolute', bottom: 2 },
   noteDot: { position: 'absolute', top: 4, right: 5, width: 4, height: 4, borderRadius: radii.pill },
   marker: { backgroundColor: colors.surfaceMuted },
   unavailable: { backgroundColor: colors.background },

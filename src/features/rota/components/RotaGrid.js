@@ -13,7 +13,7 @@ import { GridFooter } from './GridFooter';
 import { GridRow } from './GridRow';
 
 /** The rows of a week. `onShiftPress(shift)` and `onCellPress(cell)` must be stable, or every row re-renders. */
-export function RotaGrid({ rotaWeek, unavailability, onShiftPress, onCellPress }) {
+export function RotaGrid({ rotaWeek, unavailability, summary, onShiftPress, onCellPress }) {
   const currentMembershipId = useProfile().membership.id;
   const refreshControl = useRefreshControl();
   const [viewport, setViewport] = useState(useWindowDimensions());
@@ -56,7 +56,7 @@ export function RotaGrid({ rotaWeek, unavailability, onShiftPress, onCellPress }
           windowSize={5}
           onScroll={handleScroll}
           refreshControl={refreshControl}
-          ListFooterComponent={<GridFooter shifts={shifts} canEdit={rotaWeek.canEdit} />}
+          ListFooterComponent={<GridFooter shifts={shifts} canEdit={rotaWeek.canEdit} summary={summary} />}
         />
         {drag && (
           <DragOverlay

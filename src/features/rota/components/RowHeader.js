@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../../theme';
-import { NAME_COLUMN_WIDTH } from '../lib/gridLayout';
+import { getRowHeight, NAME_COLUMN_WIDTH } from '../lib/gridLayout';
 import { GridText } from './GridText';
 
 export function RowHeader({ name, title, surname, detail, accessibleDetail = detail, isOvertime }) {
@@ -30,7 +30,7 @@ export function RowHeader({ name, title, surname, detail, accessibleDetail = det
 }
 
 const useStyles = createStyleHook(({ tones, radii }) => ({
-  header: { width: NAME_COLUMN_WIDTH, justifyContent: 'center', paddingLeft: 8 },
+  header: { width: NAME_COLUMN_WIDTH, maxHeight: getRowHeight(1), justifyContent: 'center', paddingLeft: 8 },
   detail: { paddingVertical: 1 },
   overtimeBadge: {
     alignSelf: 'flex-start',

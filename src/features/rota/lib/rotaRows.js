@@ -31,16 +31,16 @@ function buildUnavailabilityMarker(period) {
 
 function listMarkers(member, shifts, unavailability) {
   const belongsToMember = (item) => item.membershipId === member.id;
-  // A shift that an absence affects names the absence on its own tile.
-  const affectedDates = shifts
-    .filter((shift) => belongsToMember(shift) && shift.isAssigneeAway)
-    .map(({ date }) => date);
-  const absentDates = member.absences.filter(({ part }) => part === 'day').map(({ date }) => date);
+  const listDates = (items) => items.map(({ date }) => date);
+  const memberShifts = shifts.filter(belongsToMember);
+  // A shift's own tile shows the absence that affects it and that day's unavailability, so the row does not grow.
+  const affectedDates = listDates(memberShifts.filter((shift) => shift.isAssigneeAway));
+  const occupiedDates = listDates([...memberShifts, ...member.otherBranchShifts, ...member.absences]);
   return [
     ...member.otherBranchShifts.map(buildOtherBranchMarker),
     ...member.absences.filter(({ date }) => !affectedDates.includes(date)).map(buildAbsenceMarker),
     ...unavailability
-      .filter((period) => belongsToMember(period) && !absentDates.includes(period.date))
+      .filter((period) => belongsToMember(period) && !occupiedDates.includes(period.date))
       .map(buildUnavailabilityMarker),
   ];
 }
@@ -62,7 +62,13 @@ export function buildRotaRows(
   return buildGridRows({
     canEdit,
     dayLabels: dates.map(formatLongDate),
-    shifts: shifts.map((shift) => ({ ...addWeekday(shift), absenceLabel: getAbsenceLabel(shift, members) })),
+    shifts: shifts.map((shift) => ({
+      ...addWeekday(shift),
+      absenceLabel: getAbsenceLabel(shift, members),
+      hasUnavailability: unavailability.some(
+        ({ membershipId, date }) => membershipId === shift.membershipId && date === shift.date,
+      ),
+    })),
     members: members.map((member) => ({
       ...member,
       isCurrentUser: !canEdit && member.id === currentMembershipId,
