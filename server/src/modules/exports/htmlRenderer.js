@@ -6,7 +6,7 @@ const STYLES = readFileSync(new URL('./print.css', import.meta.url), 'utf8');
 
 // WebKit on iOS does not repeat `thead` after a page break, so each page has its own table.
 // The count leaves room for some rows to wrap.
-const PAGE_ROW_COUNT = 18;
+const PAGE_ROW_COUNT = 20;
 
 const DECIMAL_FORMAT = new Intl.NumberFormat('en-GB', { minimumFractionDigits: 2 });
 

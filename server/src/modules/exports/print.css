@@ -10,7 +10,6 @@ body {
     Roboto,
     Arial,
     sans-serif;
-  overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
 }
@@ -68,14 +67,22 @@ th {
 .date {
   text-align: left;
 }
+header,
+td.text {
+  overflow-wrap: anywhere;
+}
 th.name {
   width: 17%;
 }
 td.name {
   font-weight: 600;
 }
+th.payPence,
+th.amount {
+  width: 6.5%;
+}
 th.note {
-  width: 13%;
+  width: 10%;
 }
 td.note {
   color: #5f6775;

@@ -5,7 +5,7 @@ import { toHundredths } from './payTotals.js';
 
 /**
  * @typedef {object} PricedEntry The unit that timesheets, payroll, reports and statistics add up.
- * @property {string} id
+ * @property {string} [id]
  * @property {string} membershipId
  * @property {string} branchId
  * @property {string} date

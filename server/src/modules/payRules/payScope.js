@@ -10,6 +10,7 @@ import { toLocalDate } from '../../lib/timeZones.js';
 import { getBranch } from '../branches/branchLookup.js';
 import { loadContractVersions } from '../contracts/contractLookup.js';
 import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
+import { buildPayCalendar } from './payCalendar.js';
 import { describePayPeriod, findPayPeriod, listOverlappingLocks } from './payPeriods.js';
 
 /**
@@ -20,6 +21,7 @@ import { describePayPeriod, findPayPeriod, listOverlappingLocks } from './payPer
  * @property {string} fromDate
  * @property {string} toDate
  * @property {string} today
+ * @property {object} calendar From `buildPayCalendar`.
  * @property {object[]} members In any status, by name.
  * @property {Map<string, object[]>} versionsByMember The contract versions of each of `members`.
  */
@@ -78,7 +80,8 @@ export async function loadPayScope(context, actor, { locks, branchIds, fromDate,
     fromDate,
     toDate,
     today: getToday(context, actor),
-    members,
+    calendar: buildPayCalendar(actor.organisation, fromDate, toDate),
+    members: members.sort((first, second) => first.name.localeCompare(second.name)),
     versionsByMember: await loadContractVersions(
       context,
       members.map(({ id }) => id),

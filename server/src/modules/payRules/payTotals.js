@@ -9,7 +9,7 @@ export const toHundredths = (decimal) => Math.round(decimal * 100);
 
 export const getOvertimeMinutes = (entry) => entry.dailyOvertimeMinutes + entry.weeklyOvertimeMinutes;
 
-export const isLateEntry = (entry) => entry.payDate !== entry.date;
+const isLateEntry = (entry) => entry.payDate !== entry.date;
 
 function calculatePayPence(entries, ratePence) {
   const percentMinutes = sumBy(

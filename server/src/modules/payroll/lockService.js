@@ -9,7 +9,7 @@ import { listBranches } from '../branches/branchLookup.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { listMembersByIds } from '../members/memberLookup.js';
 import { loadPeriodScope } from '../payRules/payScope.js';
-import { loadAllPricedEntries } from '../payRules/pricedEntryLookup.js';
+import { loadPricedEntriesWithIds } from '../payRules/pricedEntryLookup.js';
 import { loadPayrollItems } from './payrollItemLookup.js';
 import { listPeriodLocksForUpdate } from './periodLocks.js';
 
@@ -62,7 +62,7 @@ export function lockPeriod(context, actor, requestedPeriod) {
     const scope = await loadPeriodScope(tx, actor, { date: requestedPeriod.startDate, locks, branchIds });
     await requireLockablePeriod(tx, scope, requestedPeriod);
 
-    const entries = await loadAllPricedEntries(tx, scope);
+    const entries = await loadPricedEntriesWithIds(tx, scope);
     const items = await loadPayrollItems(tx, scope, branches);
     const [{ id: lockId }] = await tx.db
       .insert(periodLocks)

@@ -1,12 +1,12 @@
 // The records that can still change a period's pay.
 import { and, between, eq, gt, gte, isNull, lt, lte, ne, notExists, or, sql } from 'drizzle-orm';
 import { amendments } from '../../db/schema/amendments.js';
-import { lockedEntries } from '../../db/schema/payroll.js';
 import { publishedShifts } from '../../db/schema/rota.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';
 import { listAbsences } from '../absences/absenceLookup.js';
 import { isAssigneeAway } from '../absences/absenceRules.js';
+import { isListedMember, isUnpaidEntry } from '../payRules/entryLookup.js';
 import { findFirstOpenDate } from '../payRules/payPeriods.js';
 
 const isInRange = (table) => between(table.date, sql.placeholder('fromDate'), sql.placeholder('toDate'));
@@ -16,13 +16,7 @@ function buildCheckQuery(db, table, columns, condition) {
   return db
     .select({ id, membershipId, branchId, date, ...columns })
     .from(table)
-    .where(
-      and(
-        sql`${membershipId} = any(${sql.placeholder('membershipIds')})`,
-        sql`${branchId} = any(${sql.placeholder('branchIds')})`,
-        condition,
-      ),
-    );
+    .where(and(isListedMember(table), sql`${branchId} = any(${sql.placeholder('branchIds')})`, condition));
 }
 
 const selectUnresolvedRecords = defineStatement('select_unresolved_time_records', (db) => {
@@ -32,11 +26,7 @@ const selectUnresolvedRecords = defineStatement('select_unresolved_time_records'
       db,
       timeEntries,
       { kind: sql`case when ${status} = 'open' then 'openEntry' else 'flaggedEntry' end` },
-      and(
-        ne(status, 'approved'),
-        condition,
-        notExists(db.select().from(lockedEntries).where(eq(lockedEntries.timeEntryId, timeEntries.id))),
-      ),
+      and(ne(status, 'approved'), condition, isUnpaidEntry(db)),
     );
   return buildEntryQuery(and(isInRange(timeEntries), or(flagged, eq(status, 'open'))))
     .unionAll(

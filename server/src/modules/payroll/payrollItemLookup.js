@@ -5,6 +5,7 @@ import { lockedItems } from '../../db/schema/payroll.js';
 import { sicknessEpisodes } from '../../db/schema/sickness.js';
 import { defineStatement } from '../../db/statements.js';
 import { canViewSickness } from '../absences/absenceRules.js';
+import { isListedMember } from '../payRules/entryLookup.js';
 import { getRatePence } from '../payRules/entryPricing.js';
 import { findLockOn, listOverlappingLocks } from '../payRules/payPeriods.js';
 import { listSickDates } from '../sickness/sickDays.js';
@@ -12,7 +13,6 @@ import { findHomeBranchId } from './payrollItems.js';
 
 const fromDate = sql.placeholder('fromDate');
 const toDate = sql.placeholder('toDate');
-const isListedMember = (table) => sql`${table.membershipId} = any(${sql.placeholder('membershipIds')})`;
 
 const selectLeaveAndExpenses = defineStatement('select_payroll_leave_and_expenses', (db) => {
   const leaveQuery = db

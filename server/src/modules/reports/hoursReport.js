@@ -2,14 +2,13 @@ import { groupBy, sumBy } from '../../lib/collections.js';
 import { hasPermission } from '../../lib/permissions.js';
 import { canViewSickness } from '../absences/absenceRules.js';
 import { sumAbsenceDays } from '../payroll/payrollItems.js';
-import { buildPayCalendar } from '../payRules/payCalendar.js';
 import { sumEntries } from '../payRules/payTotals.js';
 
 /**
  * @typedef {object} ReportRecords
  * @property {import('../payRules/entryPricing.js').PricedEntry[]} entries
  * @property {import('../payroll/payrollItems.js').PayrollItem[]} absences
- * @property {object[]} plans The planned `minutes` of each member, branch and week.
+ * @property {object[]} plans Sums of planned `minutes`.
  */
 
 /** Groups `records` by `getKey`, and returns a function that gives the `ReportRecords` of one key. */
@@ -34,17 +33,17 @@ function sumRecords({ entries, absences, plans }, isSicknessVisible) {
   };
 }
 
-/** Totals `records` overall, and by week, branch and member. */
-export function buildHoursReport(actor, scope, branches, records) {
-  const { organisation, fromDate, toDate } = scope;
-  const calendar = buildPayCalendar(organisation, fromDate, toDate);
+/** Totals the records overall, and by week, branch and member. */
+export function buildHoursReport(actor, scope, branches, { entries, absences, weekPlans, memberPlans }) {
+  const { organisation, calendar, fromDate, toDate } = scope;
+  const records = { entries, absences, plans: weekPlans };
   const isSicknessVisible = hasPermission(actor, 'staff.view');
   const getWeekRecords = groupRecords(
     records,
     (record) => calendar.days.get(record.payDate ?? record.date).week,
   );
   const getBranchRecords = groupRecords(records, (record) => record.branchId);
-  const getMemberRecords = groupRecords(records, (record) => record.membershipId);
+  const getMemberRecords = groupRecords({ ...records, plans: memberPlans }, (record) => record.membershipId);
 
   return {
     fromDate,

@@ -8,6 +8,7 @@ import { loadPayScope, resolveBranchIds } from '../payRules/payScope.js';
 import { loadPricedEntries } from '../payRules/pricedEntryLookup.js';
 import { buildHoursReport } from './hoursReport.js';
 
+// One row for each member, with a null `branchId`, and one for each week of a branch, with a null `membershipId`.
 const selectPlannedMinutes = defineStatement('select_planned_minutes', (db) => {
   const { membershipId, branchId, rotaWeekId, date, start, end, breakMin } = publishedShifts;
   return db
@@ -25,7 +26,7 @@ const selectPlannedMinutes = defineStatement('select_planned_minutes', (db) => {
         isNotNull(membershipId),
       ),
     )
-    .groupBy(membershipId, branchId, rotaWeekId);
+    .groupBy(sql`grouping sets ((${membershipId}), (${branchId}, ${rotaWeekId}))`);
 });
 
 export async function getHoursReport(context, actor, { fromDate, toDate, branchId }) {
@@ -43,5 +44,10 @@ export async function getHoursReport(context, actor, { fromDate, toDate, branchI
   const absences = removeHiddenSickness(actor, scope.members, items).filter(
     (item) => item.kind !== 'expense',
   );
-  return buildHoursReport(actor, scope, branches, { entries, absences, plans });
+  return buildHoursReport(actor, scope, branches, {
+    entries,
+    absences,
+    weekPlans: plans.filter((plan) => plan.branchId),
+    memberPlans: plans.filter((plan) => plan.membershipId),
+  });
 }

@@ -13,7 +13,7 @@ export function buildReportDocument({ fromDate, toDate, currency, totals, branch
       defineColumn('workedMinutes', 'Worked', 'minutes'),
       defineColumn('overtimeMinutes', 'Of which overtime', 'minutes'),
       defineColumn('payPence', 'Cost', 'pence'),
-      defineColumn('unpricedMinutes', 'No-rate', 'minutes'),
+      defineColumn('unpricedMinutes', 'Unpriced', 'minutes'),
       ...listAbsenceColumns(totals),
       ...PERIOD_COLUMNS,
     ],

@@ -8,7 +8,7 @@ import { countUnresolvedRecords, listUnresolvedRecords } from '../payroll/payrol
 import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
 import { loadPeriodScope } from '../payRules/payScope.js';
 import { sumEntries } from '../payRules/payTotals.js';
-import { loadPricedEntries } from '../payRules/pricedEntryLookup.js';
+import { loadPricedEntriesWithIds } from '../payRules/pricedEntryLookup.js';
 import { canViewTime } from '../timeEntries/entryAccess.js';
 import { listEntrySummaries } from '../timeEntries/timeEntryLookup.js';
 
@@ -73,7 +73,7 @@ export function getTimesheet(context, actor, membershipId, { date, branchId }) {
     const branchIds = await listVisibleBranchIds(tx, actor, member, branchId);
     const locks = await listPeriodLocksForShare(tx, actor.orgId);
     const scope = await loadPeriodScope(tx, actor, { date, locks, branchIds, member });
-    const pricedEntries = await loadPricedEntries(tx, scope);
+    const pricedEntries = await loadPricedEntriesWithIds(tx, scope);
     const entries = await listTimesheetEntries(tx, actor, scope, pricedEntries);
 
     // Someone who has moved branch stays visible for the periods in which they worked at the actor's.
