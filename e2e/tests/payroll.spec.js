@@ -26,7 +26,8 @@ test(
     await pressButton(page, /^Flagged entry/);
     await pressButton(page, /^Approve/);
     await pressButton(page, 'Back');
-    await expect(getText(page, /^Ready to export/)).toBeVisible();
+    await expect(getText(page, 'Rate missing')).toBeVisible();
+    await expect(getText(page, 'Before you export')).toBeHidden();
     await pressButton(page, 'Lock');
     await pressButton(page, 'Lock period');
     await expect(getText(page, 'Locked by Olivia Grant')).toBeVisible();

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { contracts, memberships } from '../../src/db/schema/memberships.js';
 import { runTransaction } from '../../src/db/transaction.js';
 import { isDateLocked, requireUnlockedEntry } from '../../src/modules/payroll/periodLocks.js';
 import { createLeaveRequest, createSicknessEpisode } from '../factories/absences.js';
+import { sendTapAt } from '../factories/clockEvents.js';
 import { createExpense } from '../factories/expenses.js';
 import { createDailyEntries, createPeriodLock, putPayRules } from '../factories/payroll.js';
 import { createBranch, createContract, createTeam } from '../factories/teams.js';
@@ -167,6 +169,18 @@ describe('an entry that arrives after the lock', () => {
 
     expect(await listWorkedMinutes(DECEMBER, JANUARY)).toEqual([960, 0]);
     expect((await fetchBody('/payroll/checks', { date: JANUARY.startDate })).items).toMatchObject([{ id }]);
+  });
+
+  it('is paid in the next open period after its offline taps are approved', async () => {
+    const entryId = randomUUID();
+    const sendTap = (action, occurredAt) =>
+      sendTapAt(team, action, '2027-01-12T10:00:00Z', { entryId, occurredAt });
+    await sendTap('clock-in', '2026-12-31T09:00:00Z');
+    await sendTap('clock-out', '2026-12-31T13:00:00Z');
+
+    await team.manager.client.post('/time-entries/approve', { ids: [entryId] });
+
+    expect(await listWorkedMinutes(DECEMBER, JANUARY)).toEqual([960, 240]);
   });
 
   it('is paid as its own line, with the overtime that it adds to its week', async () => {

@@ -1,5 +1,5 @@
 export { PayPeriodStepper } from './components/PayPeriodStepper';
 export { PayRulesForm } from './components/PayRulesForm';
 export { usePayRulesQuery } from './hooks/payRuleQueries';
-export { describeOvertime, formatPay, formatPayPeriod } from './lib/payFormats';
+export { describeAbsence, describeOvertime, formatPay, formatPayPeriod } from './lib/payFormats';
 export { PAY_TOPICS } from './lib/payTopics';

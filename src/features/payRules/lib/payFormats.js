@@ -1,6 +1,7 @@
 import { formatDateRange } from '../../../lib/dateFormats';
 import { addDays, addMonths, formatDateAs } from '../../../lib/dates';
-import { formatHoursMinutes, formatMoney } from '../../../lib/numberFormats';
+import { formatCount, formatHoursMinutes, formatMoney } from '../../../lib/numberFormats';
+import { joinDetails } from '../../../lib/textFormats';
 
 /** `January 2027` for a calendar month, otherwise `4 – 10 Jan 2027`. */
 export function formatPayPeriod({ startDate, endDate }) {
@@ -13,6 +14,16 @@ export function formatPayPeriod({ startDate, endDate }) {
 export const formatPay = (pence, currency) =>
   pence === null ? 'No rate' : formatMoney(pence / 100, currency);
 
-/** `6:10 overtime`, or null when there is none. */
+/** `6:10 overtime` with a no-break space, or null when there is none. */
 export const describeOvertime = ({ overtimeMinutes }) =>
-  overtimeMinutes > 0 ? `${formatHoursMinutes(overtimeMinutes)} overtime` : null;
+  overtimeMinutes > 0 ? `${formatHoursMinutes(overtimeMinutes)}\u00A0overtime` : null;
+
+/** `2 leave days · 1 sick day`, leaving out what is zero or hidden. */
+export function describeAbsence({ annualLeaveDays, unpaidLeaveDays, otherLeaveDays, sickDays }) {
+  return joinDetails(
+    annualLeaveDays > 0 && formatCount(annualLeaveDays, 'leave day'),
+    unpaidLeaveDays > 0 && formatCount(unpaidLeaveDays, 'unpaid day'),
+    otherLeaveDays > 0 && formatCount(otherLeaveDays, 'other day off', 'other days off'),
+    sickDays > 0 && formatCount(sickDays, 'sick day'),
+  );
+}

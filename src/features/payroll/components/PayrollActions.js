@@ -3,7 +3,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
 import { Button, ButtonRow } from '../../../components';
 import { formatCount } from '../../../lib/numberFormats';
-import { formatList, joinDetails } from '../../../lib/textFormats';
+import { joinDetails } from '../../../lib/textFormats';
 import { ExportButton } from '../../exports';
 import { formatPayPeriod } from '../../payRules';
 import { getPayrollExportSource } from '../api/payrollRequests';
@@ -28,7 +28,10 @@ export function PayrollActions({ summary, branch, checkCount }) {
           <ExportButton
             isPrimary
             title="Export payroll"
-            subtitle={joinDetails(formatPayPeriod(period), formatList(branchNames))}
+            subtitle={joinDetails(
+              formatPayPeriod(period),
+              branchNames.length > 1 ? 'All branches' : branchNames[0],
+            )}
             source={getPayrollExportSource(period, branch)}
             warning={
               checkCount > 0 &&

@@ -12,19 +12,14 @@ import {
   StatusLabel,
 } from '../../../components';
 import { formatDate } from '../../../lib/dateFormats';
-import { formatCount, formatHoursMinutes } from '../../../lib/numberFormats';
-import { joinDetails } from '../../../lib/textFormats';
-import { describeOvertime, formatPay } from '../../payRules';
-import { describeAbsenceAndExpenses } from '../lib/payrollTexts';
+import { formatCount } from '../../../lib/numberFormats';
+import { formatPay } from '../../payRules';
+import { describeMember } from '../lib/payrollTexts';
 import { LockHistory } from './LockHistory';
 import { PayrollChecks } from './PayrollChecks';
 import { PayrollHero } from './PayrollHero';
 
 function MemberRow({ member, currency, onPress }) {
-  const hoursText = joinDetails(
-    `${formatHoursMinutes(member.workedMinutes)} worked`,
-    describeOvertime(member),
-  );
   const isPartlyPriced = member.payPence !== null && member.unpricedMinutes > 0;
   return (
     <ListRow
@@ -36,7 +31,7 @@ function MemberRow({ member, currency, onPress }) {
           {isPartlyPriced && <StatusLabel tone="warning" label="Rate missing" />}
         </>
       }
-      subtitle={`${hoursText}\n${describeAbsenceAndExpenses(member)}`.trim()}
+      subtitle={describeMember(member)}
       value={member.payPence === null ? undefined : formatPay(member.payPence, currency)}
       trailing={member.payPence === null && <StatusLabel tone="warning" label="Rate missing" />}
       onPress={onPress}
@@ -103,7 +98,7 @@ export function PayrollList({ query, checksQuery, onMemberPress }) {
           icon={Banknote}
           tone="success"
           title="Nothing to pay in this period"
-          message="Hours, leave and approved expenses add up here as your team works."
+          message="Hours, leave and approved expenses add up here as your team works. Use the arrow above for earlier periods."
         />
       }
       renderItem={(member) => (

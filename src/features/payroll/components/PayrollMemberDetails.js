@@ -21,7 +21,7 @@ function PayLineRow({ line, currency, onPress }) {
       title={hasRate ? `${hoursText} at ${formatPay(line.ratePence, currency)}` : `${hoursText} worked`}
       subtitle={joinDetails(
         line.lateEntryDate && `Late entry from ${formatDate(line.lateEntryDate)}`,
-        describeOvertime(line) ?? 'No overtime',
+        line.overtimeMinutes > 0 && `Includes ${describeOvertime(line)}`,
       )}
       value={formatPay(line.payPence, currency)}
       onPress={onPress}

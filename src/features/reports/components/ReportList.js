@@ -33,6 +33,7 @@ function FigureRow({ metric, row, currency, ...rowProps }) {
     <ListRow
       title={row.name}
       subtitle={metric.describeRow(row)}
+      subtitleColor={metric.isRowHighlighted?.(row) ? 'warning' : 'textMuted'}
       value={metric.formatRow(metric.getValue(row), currency)}
       {...rowProps}
     />

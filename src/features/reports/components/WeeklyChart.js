@@ -6,7 +6,9 @@ import { GUTTER, useTheme } from '../../../theme';
 
 const CHART_HEIGHT = 156;
 const BAR_WIDTH = 38;
-const MIN_SLOT_WIDTH = 48;
+const STACK_GAP = 2;
+const LABEL_OVERHANG = 3;
+const MAX_VISIBLE_BAR_COUNT = 6;
 // The screen's gutter, and the card's padding and border.
 const HORIZONTAL_INSET = 2 * GUTTER + 1;
 // Leaves room for the value above the tallest bar.
@@ -18,8 +20,11 @@ const formatWeek = (week) => formatDateAs(week.weekStart, 'D MMM');
 export function WeeklyChart({ metric, series, weeks, currency }) {
   const theme = useTheme();
   const width = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
-  const slotWidth = Math.max(MIN_SLOT_WIDTH, width / weeks.length);
+  const isScrollable = weeks.length > MAX_VISIBLE_BAR_COUNT;
+  // Half a bar at the edge shows that the chart scrolls.
+  const slotWidth = width / (isScrollable ? MAX_VISIBLE_BAR_COUNT - 0.5 : weeks.length);
   const spacing = slotWidth - BAR_WIDTH;
+  const paddingLeft = spacing / 2 - LABEL_OVERHANG;
   const maxValue = Math.max(1, ...weeks.map((week) => metric.getValue(week) ?? 0));
   const description = weeks
     .map((week) => `week of ${formatWeek(week)}, ${metric.formatTotal(metric.getValue(week), currency)}`)
@@ -41,7 +46,9 @@ export function WeeklyChart({ metric, series, weeks, currency }) {
       value: getValue(week),
       color: getColor(theme),
       borderRadius: 3,
-      marginBottom: seriesIndex > 0 ? 2 : 0,
+      marginBottom: series.slice(0, seriesIndex).some((lowerSeries) => lowerSeries.getValue(week) > 0)
+        ? STACK_GAP
+        : 0,
     })),
     labelComponent: () => renderLabel(formatWeek(week), { variant: 'small', color: 'textMuted' }),
     topLabelComponent: () => renderLabel(metric.formatBar(metric.getValue(week)), { variant: 'labelStrong' }),
@@ -49,16 +56,16 @@ export function WeeklyChart({ metric, series, weeks, currency }) {
   });
 
   return (
-    <View accessible role="img" aria-label={`${metric.label} chart: ${description}`}>
+    <View style={{ paddingLeft }} accessible role="img" aria-label={`${metric.label} chart: ${description}`}>
       <BarChart
         stackData={weeks.map(buildBar)}
-        width={width}
+        width={width - paddingLeft}
         height={CHART_HEIGHT}
         maxValue={maxValue * MAX_VALUE_RATIO}
         barWidth={BAR_WIDTH}
         spacing={spacing}
-        initialSpacing={spacing / 2}
-        endSpacing={0}
+        initialSpacing={LABEL_OVERHANG}
+        endSpacing={spacing}
         stackBorderRadius={8}
         yAxisLabelWidth={0}
         yAxisThickness={0}
@@ -66,8 +73,8 @@ export function WeeklyChart({ metric, series, weeks, currency }) {
         hideAxesAndRules
         disablePress
         nestedScrollEnabled
-        disableScroll={slotWidth > MIN_SLOT_WIDTH}
-        scrollToEnd={slotWidth === MIN_SLOT_WIDTH}
+        disableScroll={!isScrollable}
+        scrollToEnd={isScrollable}
         scrollAnimation={false}
       />
     </View>

@@ -1,7 +1,9 @@
 // How each tab of the report reads a set of figures: the totals, or those of a week, branch or person.
 import { formatCount, formatHoursMinutes } from '../../../lib/numberFormats';
 import { joinDetails } from '../../../lib/textFormats';
-import { describeOvertime, formatPay } from '../../payRules';
+import { describeAbsence, describeOvertime, formatPay } from '../../payRules';
+
+const HIGH_OVERTIME_RATIO = 0.1;
 
 /** One decimal place under 10, none above, and thousands as `12.3k` from 10,000. */
 function formatRounded(value) {
@@ -30,6 +32,7 @@ const hoursMetric = {
   label: 'Hours',
   emptyTitle: 'No hours on these dates',
   showsPlan: true,
+  isRowHighlighted: (figures) => figures.overtimeMinutes > figures.workedMinutes * HIGH_OVERTIME_RATIO,
   series: [
     {
       label: 'Regular',
@@ -108,13 +111,7 @@ const absenceMetric = {
   formatBar: String,
   formatRow: formatDays,
   describeTotal: ({ sickDays }) => sickDays > 0 && formatCount(sickDays, 'sick day'),
-  describeRow: ({ annualLeaveDays, unpaidLeaveDays, otherLeaveDays, sickDays }) =>
-    joinDetails(
-      annualLeaveDays > 0 && `${annualLeaveDays} annual leave`,
-      unpaidLeaveDays > 0 && `${unpaidLeaveDays} unpaid`,
-      otherLeaveDays > 0 && `${otherLeaveDays} other`,
-      sickDays > 0 && `${sickDays} sick`,
-    ),
+  describeRow: describeAbsence,
 };
 
 /** A series whose value is null is hidden from this user. */

@@ -11,13 +11,13 @@ export function listUnresolvedTexts({ openEntry, flaggedEntry, amendment }) {
   ].filter(Boolean);
 }
 
-/** `1:00 daily and 4:00 weekly overtime`, or null when there is none. */
+/** `1:00 daily and 4:00 weekly overtime`, or null when there is none. No-break spaces keep each figure with its words. */
 function describeOvertimeKinds({ dailyOvertimeMinutes, weeklyOvertimeMinutes }) {
   const parts = [
-    dailyOvertimeMinutes > 0 && `${formatHoursMinutes(dailyOvertimeMinutes)} daily`,
-    weeklyOvertimeMinutes > 0 && `${formatHoursMinutes(weeklyOvertimeMinutes)} weekly`,
+    dailyOvertimeMinutes > 0 && `${formatHoursMinutes(dailyOvertimeMinutes)}\u00A0daily`,
+    weeklyOvertimeMinutes > 0 && `${formatHoursMinutes(weeklyOvertimeMinutes)}\u00A0weekly`,
   ].filter(Boolean);
-  return parts.length > 0 ? `${parts.join(' and ')} overtime` : null;
+  return parts.length > 0 ? `${parts.join(' and ')}\u00A0overtime` : null;
 }
 
 export function describeEntryPay(entry, period) {
