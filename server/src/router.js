@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { registerAbsenceRoutes } from './modules/absences/absenceRoutes.js';
 import { registerAccountRoutes } from './modules/account/accountRoutes.js';
 import { registerActionRoutes } from './modules/actions/actionRoutes.js';
 import { registerAmendmentRoutes } from './modules/amendments/amendmentRoutes.js';
@@ -38,6 +39,7 @@ import { registerTimesheetRoutes } from './modules/timesheets/timesheetRoutes.js
 /** All modules share one router and spell full paths, which the OpenAPI document is built from. */
 export function createRouter(context) {
   const router = Router();
+  registerAbsenceRoutes(router, context);
   registerAccountRoutes(router, context);
   registerActionRoutes(router, context);
   registerAmendmentRoutes(router, context);

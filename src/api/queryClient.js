@@ -7,7 +7,10 @@ const STALE_TIME_MS = 30_000;
  * `meta.topics`; a mutation's `meta.topics`, or a socket event, lists the kinds that changed.
  */
 export function invalidateTopics(queryClient, topics, options) {
-  const predicate = (query) => topics.some((topic) => query.meta?.topics?.includes(topic));
+  // A query that `setQueryData` created has no options yet, so its topics are unknown.
+  const hasUnknownTopics = (query) => !query.meta && !query.options.queryFn;
+  const predicate = (query) =>
+    hasUnknownTopics(query) || topics.some((topic) => query.meta?.topics?.includes(topic));
   return queryClient.invalidateQueries({ predicate }, options);
 }
 

@@ -42,7 +42,7 @@ export function Screen({
         <Banner
           icon={CloudOff}
           title="You're offline."
-          message="Showing what's saved on this phone."
+          message="This may be out of date."
           style={styles.offlineNotice}
         />
       )}

@@ -30,14 +30,6 @@ function GreetingBar() {
   );
 }
 
-function ClockHero({ shifts }) {
-  return (
-    <NextShiftHero shifts={shifts} clockStatus={useClockStatus()}>
-      <ClockButtons isOnHero />
-    </NextShiftHero>
-  );
-}
-
 function MyWeekPlaceholder() {
   return (
     <>
@@ -54,10 +46,13 @@ function MyWeekPlaceholder() {
 
 export function MyWeekScreen() {
   const myWeekQuery = useMyWeekQuery();
+  const clockStatus = useClockStatus();
 
   return (
-    <Screen isRefreshable topBar={<GreetingBar />}>
-      <ClockHero shifts={myWeekQuery.data?.shifts} />
+    <Screen isRefreshable showsOfflineNotice={clockStatus.waitingCount === 0} topBar={<GreetingBar />}>
+      <NextShiftHero shifts={myWeekQuery.data?.shifts} clockStatus={clockStatus}>
+        <ClockButtons isOnHero />
+      </NextShiftHero>
       <UnsentEventsBanner />
       <QueryView query={myWeekQuery} placeholder={<MyWeekPlaceholder />}>
         {(myWeek) => (

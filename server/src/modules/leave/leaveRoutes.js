@@ -1,7 +1,6 @@
 import { createPageSchema } from '../../db/pagination.js';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
-import { registerAbsenceRoutes } from '../absences/absenceRoutes.js';
 import { registerBalanceRoutes } from './balanceRoutes.js';
 import { answerProposal, cancelLeave, decideLeave, shortenLeave } from './decisionService.js';
 import { getLeaveDetail } from './detailService.js';
@@ -18,7 +17,6 @@ import {
 import { listLeaveRequests, previewLeave, recordLeave, requestLeave } from './requestService.js';
 
 export function registerLeaveRoutes(router, context) {
-  registerAbsenceRoutes(router, context);
   registerBalanceRoutes(router, context);
 
   router.get(

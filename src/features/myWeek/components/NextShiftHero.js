@@ -20,8 +20,7 @@ function describeHero(shifts, clockStatus, currentTime) {
   if (clockStatus.status !== 'out') return describeOpenEntry(clockStatus, nextShift, currentTime);
   if (!shifts)
     return { caption: 'Time clock', headline: 'Clocked out', detail: 'You can clock in without signal' };
-  if (!nextShift)
-    return { caption: 'Next shift', headline: 'Nothing yet', detail: "We'll tell you when there is one" };
+  if (!nextShift) return { caption: 'Next shift', headline: 'Nothing yet', detail: "We'll let you know" };
   return {
     caption: describeShiftStart(nextShift, currentTime),
     headline: formatTimeRange(nextShift),

@@ -3,7 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Card, Columns, HeroCard, StatTile } from '../../../components';
 import { formatLongDate, formatTimeRange } from '../../../lib/dateFormats';
-import { formatDuration } from '../../../lib/numberFormats';
+import { formatDuration, formatHours } from '../../../lib/numberFormats';
 import { joinDetails } from '../../../lib/textFormats';
 import { describePreviousTimes } from '../lib/shiftTexts';
 
@@ -25,7 +25,7 @@ export function ShiftSummary({ shift }) {
       </HeroCard>
       {shift.previousTimes && <Banner title="Changed." message={`${describePreviousTimes(shift)}.`} />}
       <Columns>
-        <StatTile icon={Clock} tone="info" value={formatDuration(shift.minutes)} label="Working time" />
+        <StatTile icon={Clock} tone="info" value={formatHours(shift.minutes)} label="Working time" />
         <StatTile
           icon={Coffee}
           tone="teal"
