@@ -3,10 +3,12 @@ import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 
 test('day view', async ({ demo, openDevice }) => {
   const { grace, tom } = demo.members;
-  await saveScreenshot(await openDevice(grace, '/rota?view=day&date=2027-01-13'), 'cover-day');
+  const page = await openDevice(grace, '/rota?view=day&date=2027-01-13');
+  await getText(page, 'Who can cover 17:00 – 20:00').waitFor();
+  await saveScreenshot(page, 'cover-day');
   await saveScreenshot(await openDevice(grace, '/rota?view=day&date=2027-01-15'), 'cover-day-drafts');
   await saveScreenshot(await openDevice(tom, '/rota?view=day&date=2027-01-16'), 'cover-day-staff');
-  await saveScreenshot(await openDevice(grace, '/rota?view=day&date=2027-02-03'), 'cover-day-empty');
+  await saveScreenshot(await openDevice(tom, '/rota?view=day&date=2027-02-03'), 'cover-day-empty');
 });
 
 test('find cover', async ({ demo, openDevice }) => {

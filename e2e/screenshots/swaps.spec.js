@@ -12,9 +12,10 @@ test('offering a swap', async ({ server, demo, openDevice }) => {
   const page = await openDevice(demo.members.tom, `/shifts/${toShiftId}/swap`);
   await saveScreenshot(page, 'swap-picker');
   await getControl(page, 'tab', 'Give away').click();
+  await saveScreenshot(page, 'swap-picker-empty');
+  await pressButton(page, 'Show other roles');
   await saveScreenshot(page, 'swap-picker-give-away');
   await getControl(page, 'tab', 'Swap').click();
-  await pressButton(page, 'Show other roles');
   await pressButton(page, /^Wed 13 Jan.*Daniel/);
   await getText(page, /^Nothing changes until/).waitFor();
   await saveScreenshot(page, 'swap-request');

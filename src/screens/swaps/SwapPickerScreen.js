@@ -51,7 +51,8 @@ export function SwapPickerScreen({ route, navigation }) {
   const options = optionsQuery.data?.[mode.value].filter(
     ({ toShift }) => !toShift || date === ANY_DATE || toShift.date === date,
   );
-  const visibleOptions = options?.filter((option) => showsOtherRoles || !option.isRoleMismatch);
+  const isVisible = (option) => showsOtherRoles || !option.isRoleMismatch;
+  const visibleOptions = options?.filter(isVisible);
 
   const otherRolesButton = options?.length > visibleOptions?.length && (
     <Button isCompact variant="secondary" label="Show other roles" onPress={() => setShowsOtherRoles(true)} />
@@ -68,8 +69,8 @@ export function SwapPickerScreen({ route, navigation }) {
         onChange={(value) => navigation.setParams({ mode: value })}
       />
       {visibleOptions.length > 0 && <SectionHeader title={mode.heading} />}
-      {mode.value === 'exchanges' && exchanges.length > 0 && (
-        <ChipBar options={listDateOptions(exchanges)} value={date} onChange={setDate} />
+      {mode.value === 'exchanges' && exchanges.some(isVisible) && (
+        <ChipBar options={listDateOptions(exchanges.filter(isVisible))} value={date} onChange={setDate} />
       )}
     </>
   );
