@@ -3,9 +3,9 @@ import { formatDateAs } from '../../../lib/dates';
 import { formatCount } from '../../../lib/numberFormats';
 
 export const LEAVE_TYPE_OPTIONS = [
-  { value: 'annual', label: 'Annual leave' },
-  { value: 'unpaid', label: 'Unpaid leave' },
-  { value: 'other', label: 'Other leave' },
+  { value: 'annual', label: 'Annual' },
+  { value: 'unpaid', label: 'Unpaid' },
+  { value: 'other', label: 'Other' },
 ];
 
 /** `StatusLabel` props by request status. */
@@ -17,7 +17,8 @@ export const LEAVE_STATUS_LABELS = {
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
-export const formatLeaveType = (type) => LEAVE_TYPE_OPTIONS.find(({ value }) => value === type).label;
+export const formatLeaveType = (type) =>
+  `${LEAVE_TYPE_OPTIONS.find(({ value }) => value === type).label} leave`;
 
 /** `2.5` or `−2.5`, with a true minus sign. */
 export const formatFigure = (days) => String(days).replace('-', '−');

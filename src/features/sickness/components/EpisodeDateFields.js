@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Columns, DateField } from '../../../components';
+import { DateField } from '../../../components';
 
 export function EpisodeDateFields({ form: { control, getValues, setValue } }) {
   const startDate = useWatch({ control, name: 'startDate' });
@@ -11,17 +11,18 @@ export function EpisodeDateFields({ form: { control, getValues, setValue } }) {
   }, [startDate, getValues, setValue]);
 
   return (
-    <Columns>
+    <>
       <DateField control={control} name="startDate" label="First day off" />
       <DateField
         control={control}
         name="endDate"
         label="Last day off"
         placeholder="Not known yet"
+        hint="Clear this if it isn't known yet."
         initialValue={startDate}
         minDate={startDate}
         isClearable
       />
-    </Columns>
+    </>
   );
 }
