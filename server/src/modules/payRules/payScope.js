@@ -11,7 +11,7 @@ import { getBranch } from '../branches/branchLookup.js';
 import { loadContractVersions } from '../contracts/contractLookup.js';
 import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
 import { buildPayCalendar } from './payCalendar.js';
-import { describePayPeriod, findPayPeriod, listOverlappingLocks } from './payPeriods.js';
+import { describePayPeriod, findFirstOpenDate, findPayPeriod, listOverlappingLocks } from './payPeriods.js';
 
 /**
  * @typedef {object} PayScope The people, branches and inclusive dates that a set of figures covers.
@@ -21,6 +21,7 @@ import { describePayPeriod, findPayPeriod, listOverlappingLocks } from './payPer
  * @property {string} fromDate
  * @property {string} toDate
  * @property {string} today
+ * @property {boolean} hasOpenDates False when every date is locked, so that only stored figures apply.
  * @property {object} calendar From `buildPayCalendar`.
  * @property {object[]} members In any status, by name.
  * @property {Map<string, object[]>} versionsByMember The contract versions of each of `members`.
@@ -80,6 +81,7 @@ export async function loadPayScope(context, actor, { locks, branchIds, fromDate,
     fromDate,
     toDate,
     today: getToday(context, actor),
+    hasOpenDates: findFirstOpenDate(locks, fromDate) <= toDate,
     calendar: buildPayCalendar(actor.organisation, fromDate, toDate),
     members: members.sort((first, second) => first.name.localeCompare(second.name)),
     versionsByMember: await loadContractVersions(

@@ -4,8 +4,8 @@ import { buildPayCalendar } from './payCalendar.js';
 import { findFirstOpenDate, listOverlappingLocks } from './payPeriods.js';
 
 /** Returns the calendar of `scope`, extended back to the earliest late entry that it could pay. */
-async function extendCalendar(context, { organisation, locks, calendar, fromDate, toDate }) {
-  if (locks.length === 0) return calendar;
+async function extendCalendar(context, { organisation, locks, calendar, fromDate, toDate, hasOpenDates }) {
+  if (locks.length === 0 || !hasOpenDates) return calendar;
   const lateDates = await listUnpaidLateDates(context, organisation.id, fromDate);
   const earliestDate = lateDates.find((date) => findFirstOpenDate(locks, date) >= fromDate);
   return earliestDate ? buildPayCalendar(organisation, earliestDate, toDate) : calendar;
@@ -24,7 +24,7 @@ function mapLatePayDates({ weeks, days }, locks) {
 }
 
 async function loadEntries(context, scope, { includesIds }) {
-  const { organisation, locks, branchIds, fromDate, toDate, versionsByMember } = scope;
+  const { organisation, locks, branchIds, fromDate, toDate, hasOpenDates, versionsByMember } = scope;
   const calendar = await extendCalendar(context, scope);
   const filter = {
     membershipIds: [...versionsByMember.keys()],
@@ -34,7 +34,6 @@ async function loadEntries(context, scope, { includesIds }) {
     includesIds,
   };
   const hasLockedEntries = locks.some((lock) => lock.endDate >= filter.fromDate);
-  const hasOpenDates = findFirstOpenDate(locks, fromDate) <= toDate;
   const lockedByMember = hasLockedEntries ? await loadLockedEntries(context, filter) : new Map();
   const unpaidByMember = hasOpenDates
     ? await loadUnpaidEntries(context, filter, mapLatePayDates(calendar, locks))

@@ -115,6 +115,23 @@ export async function loadSickDays(context, scope) {
   });
 }
 
+async function loadUnlockedItems(context, scope, branches) {
+  const rows = [
+    ...(await selectLeaveAndExpenses(context, getQueryValues(scope))),
+    ...(await loadSickDays(context, scope)),
+  ];
+  const homeBranchIds = new Map(
+    scope.members.map((member) => [member.id, findHomeBranchId(member, branches)]),
+  );
+  return rows
+    .filter((row) => !findLockOn(scope.locks, row.date))
+    .map((row) => ({
+      branchId: homeBranchIds.get(row.membershipId),
+      ratePence: getRatePence(scope.versionsByMember.get(row.membershipId), row.date),
+      ...row,
+    }));
+}
+
 /**
  * Loads the absence and expenses within `scope`: stored items where a period is locked, and current ones
  * elsewhere. The result includes sickness; pass it through `removeHiddenSickness` before it reaches a response.
@@ -125,18 +142,7 @@ export async function loadPayrollItems(context, scope, branches) {
   const locks = listOverlappingLocks(scope.locks, scope.fromDate, scope.toDate);
   const values = { ...getQueryValues(scope), lockIds: locks.map(({ id }) => id) };
   const storedItems = locks.length > 0 ? await selectLockedItems(context, values) : [];
-  const rows = [...(await selectLeaveAndExpenses(context, values)), ...(await loadSickDays(context, scope))];
-
-  const homeBranchIds = new Map(
-    scope.members.map((member) => [member.id, findHomeBranchId(member, branches)]),
-  );
-  const currentItems = rows
-    .filter((row) => !findLockOn(locks, row.date))
-    .map((row) => ({
-      branchId: homeBranchIds.get(row.membershipId),
-      ratePence: getRatePence(scope.versionsByMember.get(row.membershipId), row.date),
-      ...row,
-    }));
+  const currentItems = scope.hasOpenDates ? await loadUnlockedItems(context, scope, branches) : [];
   return [...storedItems, ...currentItems].filter((item) => scope.branchIds.includes(item.branchId));
 }
 

@@ -21,8 +21,8 @@ export function WeeklyChart({ metric, series, weeks, currency }) {
   const theme = useTheme();
   const width = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
   const isScrollable = weeks.length > MAX_VISIBLE_BAR_COUNT;
-  // Half a bar at the edge shows that the chart scrolls.
-  const slotWidth = width / (isScrollable ? MAX_VISIBLE_BAR_COUNT - 0.5 : weeks.length);
+  // Part of a bar at the edge shows that the chart scrolls.
+  const slotWidth = width / (isScrollable ? MAX_VISIBLE_BAR_COUNT - 0.2 : weeks.length);
   const spacing = slotWidth - BAR_WIDTH;
   const paddingLeft = spacing / 2 - LABEL_OVERHANG;
   const maxValue = Math.max(1, ...weeks.map((week) => metric.getValue(week) ?? 0));
