@@ -2,9 +2,9 @@ import { buildMemberDetailsBody } from '../factories/members.js';
 import { createMember } from '../factories/teams.js';
 import { OWN_DATA_STATUSES, PROTECTED_RECORD_STATUSES } from '../support/expectedStatuses.js';
 
-const buildStatusCase = (status) => ({
+const buildStatusCase = (overrides) => ({
   ...PROTECTED_RECORD_STATUSES,
-  buildRequest: async (team) => ({ params: { id: (await createMember(team, { status })).id } }),
+  buildRequest: async (team) => ({ params: { id: (await createMember(team, overrides)).id } }),
 });
 
 const nameListCase = {
@@ -34,8 +34,8 @@ export default {
       body: { roleId: team.roles.manager.id, branchIds: [team.branch.id] },
     }),
   },
-  admitMember: buildStatusCase('pending'),
-  declineMember: buildStatusCase('pending'),
-  removeMember: buildStatusCase('active'),
-  reinstateMember: buildStatusCase('removed'),
+  admitMember: buildStatusCase({ status: 'pending' }),
+  declineMember: buildStatusCase({ status: 'pending' }),
+  removeMember: buildStatusCase({ status: 'active' }),
+  reinstateMember: buildStatusCase({ status: 'removed', removedAt: new Date('2026-12-01') }),
 };
