@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createSicknessEpisode } from '../factories/absences.js';
 import { createDraftShift, createPublishedShift } from '../factories/shifts.js';
 import { createBranch, createContract, createTeam } from '../factories/teams.js';
 import { setUpServer } from '../support/setUpServer.js';
@@ -58,6 +59,24 @@ describe('GET /me/week', () => {
 
   it('returns no set-up progress to a Manager', async () => {
     expect((await fetchMyWeek(team.manager)).setupProgress).toBeNull();
+  });
+});
+
+describe('an absent colleague', () => {
+  let shift;
+
+  beforeEach(async () => {
+    shift = await createPublishedShift(team);
+    await createPublishedShift(team, { membershipId: team.manager.id });
+    await createSicknessEpisode(team, { membershipId: team.manager.id });
+  });
+
+  it('is omitted from My Week', async () => {
+    expect((await fetchMyWeek(team.staff)).shifts).toMatchObject([{ colleagues: [], isAway: false }]);
+  });
+
+  it('is omitted from the shift detail', async () => {
+    expect((await team.staff.client.get(`/shifts/${shift.id}`)).body.colleagues).toEqual([]);
   });
 });
 

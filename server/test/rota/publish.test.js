@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { publishedShifts } from '../../src/db/schema/rota.js';
 import { listPublishedShifts } from '../../src/modules/rota/rotaWeekLookup.js';
 import { createLeaveRequest, createSicknessEpisode } from '../factories/absences.js';
+import { insertRow } from '../factories/rows.js';
 import { createDraftShift, createPublishedShift } from '../factories/shifts.js';
 import { createMember, createTeam } from '../factories/teams.js';
 import { createTimeEntry } from '../factories/timeEntries.js';
@@ -36,6 +38,26 @@ describe('first publish', () => {
       { title: 'Your rota for 11 – 17 Jan is ready', body: 'You have 2 shifts at High Street.' },
     ]);
     expect(await listNotificationBodies(colleague)).toEqual([]);
+  });
+
+  it('reports the deletion of a shift that was published before its week', async () => {
+    const shift = await createDraftShift(team);
+    await insertRow(server, publishedShifts, shift);
+    await deleteShift(team, shift);
+
+    await postPublish(shift);
+
+    expect(await listNotificationBodies(team.staff)).toEqual([
+      'You no longer work Wed 13 Jan, 09:00 – 17:00.',
+    ]);
+  });
+
+  it('counts a shift that was published before its week', async () => {
+    await insertRow(server, publishedShifts, await createDraftShift(team));
+
+    await postPublish(await createDraftShift(team, { date: '2027-01-14' }));
+
+    expect(await listNotificationBodies(team.staff)).toEqual(['You have 2 shifts at High Street.']);
   });
 
   it('notifies once for two concurrent requests', async () => {
@@ -130,6 +152,7 @@ describe('a time entry that follows a draft change', () => {
   it.each([
     ['deletion', (shift) => deleteShift(team, shift)],
     ['reassignment', (shift) => putShift(team, shift, { membershipId: colleague.id })],
+    ['move to another date', (shift) => putShift(team, shift, { date: '2027-01-14' })],
   ])('drops the %s on publish and reports it', async (_description, changeShift) => {
     const shift = await createPublishedShift(team, { date });
     await changeShift(shift);

@@ -129,9 +129,28 @@ describe('assignee', () => {
     expect(await postShift({ membershipId: otherTeam.staff.id })).toMatchObject({ status: 404 });
   });
 
-  it("keeps the note of a sick member's shift editable", async () => {
+  it('accepts a shift with a warning during sickness that has no end date', async () => {
+    await createSicknessEpisode(team, { endDate: null });
+
+    const response = await postShift({ date: '2027-02-10', breakMin: 30 });
+
+    expect(response.body).toMatchObject({
+      warnings: [{ message: "Tom is away then, so this shift won't count as cover." }],
+      rotaWeek: { shifts: [{ membershipId: team.staff.id, isAssigneeAway: true }] },
+    });
+  });
+
+  it('accepts the reversal of a move from a sick member', async () => {
     const shift = await createDraftShift(team);
     await createSicknessEpisode(team);
+    await putShift(team, shift, { membershipId: null });
+
+    expect(await putShift(team, shift, { version: 2 })).toMatchObject({ status: 200 });
+  });
+
+  it("keeps the note of a removed member's shift editable", async () => {
+    const member = await createMember(team, { status: 'removed' });
+    const shift = await createDraftShift(team, { membershipId: member.id });
 
     expect(await putShift(team, shift, { note: 'Keys are in the safe' })).toMatchObject({ status: 200 });
   });
@@ -182,6 +201,12 @@ describe('a shift with a time entry', () => {
 
   it('cannot be reassigned', async () => {
     expect(await putShift(team, shift, { membershipId: null })).toMatchObject(
+      buildConflict('shift_has_time_entry'),
+    );
+  });
+
+  it('cannot be moved to another date', async () => {
+    expect(await putShift(team, shift, { date: '2027-01-14' })).toMatchObject(
       buildConflict('shift_has_time_entry'),
     );
   });

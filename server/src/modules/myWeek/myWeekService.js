@@ -14,8 +14,17 @@ import { findShiftDetail, listMemberShiftDetails } from './shiftDetailLookup.js'
 const WEEK_COUNT = 6;
 const COLLEAGUE_DAY_COUNT = 7;
 
-function describeShiftDetail(shift) {
-  const { branchId, branchName, previousTimes, colleagues } = shift;
+const listColleagueIds = (shift) => shift.colleagues?.map(({ membershipId }) => membershipId) ?? [];
+
+function describeColleagues(colleagues, absences) {
+  return colleagues
+    .filter((colleague) => !isAssigneeAway(colleague, absences))
+    .map(({ membershipId, date, ...colleague }) => colleague);
+}
+
+function describeShiftDetail(shift, absences) {
+  const { branchId, branchName, previousTimes } = shift;
+  const colleagues = shift.colleagues && describeColleagues(shift.colleagues, absences);
   return { ...describeShift(shift), branchId, branchName, previousTimes, colleagues };
 }
 
@@ -23,17 +32,16 @@ async function listOwnShifts(context, { membershipId }, today) {
   const weekStart = getWeekStart(today);
   // Sunday's night shift can still be running on Monday.
   const range = { fromDate: addDays(weekStart, -1), toDate: addDays(weekStart, WEEK_COUNT * 7 - 1) };
-  const [shifts, absences] = await Promise.all([
-    listMemberShiftDetails(context, {
-      ...range,
-      membershipId,
-      colleaguesFromDate: today,
-      colleaguesToDate: addDays(today, COLLEAGUE_DAY_COUNT - 1),
-    }),
-    listAbsences(context, { ...range, membershipIds: [membershipId] }),
-  ]);
+  const shifts = await listMemberShiftDetails(context, {
+    ...range,
+    membershipId,
+    colleaguesFromDate: today,
+    colleaguesToDate: addDays(today, COLLEAGUE_DAY_COUNT - 1),
+  });
+  const membershipIds = [membershipId, ...new Set(shifts.flatMap(listColleagueIds))];
+  const absences = await listAbsences(context, { ...range, membershipIds });
   return shifts.map((shift) => ({
-    ...describeShiftDetail(shift),
+    ...describeShiftDetail(shift, absences),
     workedMinutes: shift.workedMinutes,
     isAway: isAssigneeAway(shift, absences),
   }));
@@ -57,5 +65,10 @@ export async function getShiftDetail(context, actor, shiftId) {
   if (shift.membershipId !== actor.membershipId && !actor.accessibleBranchIds.includes(shift.branchId)) {
     throw createForbiddenError("That shift isn't at one of your branches.");
   }
-  return { ...describeShiftDetail(shift), memberName: shift.memberName };
+  const absences = await listAbsences(context, {
+    membershipIds: listColleagueIds(shift),
+    fromDate: addDays(shift.date, -1),
+    toDate: addDays(shift.date, 1),
+  });
+  return { ...describeShiftDetail(shift, absences), memberName: shift.memberName };
 }

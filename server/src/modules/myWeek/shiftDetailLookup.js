@@ -7,8 +7,8 @@ import { defineStatement } from '../../db/statements.js';
 // The other assigned shifts at the branch that overlap this one. The date range selects the index entries.
 const overlappingColleagues = sql`(
   select coalesce(json_agg(json_build_object(
-    'shiftId', other.id, 'name', colleague.name, 'label', other.label,
-    'startTime', other.start_time, 'endTime', other.end_time
+    'shiftId', other.id, 'membershipId', colleague.id, 'name', colleague.name, 'label', other.label,
+    'date', other.date, 'startTime', other.start_time, 'endTime', other.end_time
   ) order by other.start, colleague.name), '[]')
   from published_shifts other
   join memberships colleague on colleague.id = other.membership_id and colleague.org_id = ${publishedShifts.orgId}

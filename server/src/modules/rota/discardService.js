@@ -5,20 +5,14 @@ import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { describeShiftNotice } from '../shifts/shiftResponses.js';
 import { deferOverlapConstraints, upsertShifts } from '../shifts/shiftStorage.js';
+import { findDraftBlocker } from './draftAssignments.js';
+import { buildRestoredShift } from './draftDiff.js';
 import { lockDraft } from './draftLookup.js';
-import { findRetentionBlocker } from './retainedAssignments.js';
-
-/** Returns the working-copy row that reverts a change. */
-export const buildRestoredShift = ({ before, after }) => ({
-  ...before,
-  version: (after?.version ?? 0) + 1,
-  sourceKey: after?.sourceKey,
-});
 
 function findRestoreBlocker(schedule, shift) {
   if (!schedule || shift.hasTimeEntry) return null;
   const otherWeekShifts = schedule.shifts.filter(({ rotaWeekId }) => rotaWeekId !== shift.rotaWeekId);
-  return findRetentionBlocker({ ...schedule, shifts: otherWeekShifts }, shift);
+  return findDraftBlocker({ ...schedule, shifts: otherWeekShifts }, shift);
 }
 
 /** Resets the working copy to the published copy. A shift that its assignee can no longer work is opened. */

@@ -1,7 +1,7 @@
 const TIME_FIELDS = ['date', 'startTime', 'endTime'];
 const COMPARED_FIELDS = [...TIME_FIELDS, 'membershipId', 'breakMin', 'label', 'note'];
 
-const differsIn = (fields, before, after) => fields.some((field) => before[field] !== after[field]);
+const hasChangedField = (fields, before, after) => fields.some((field) => before[field] !== after[field]);
 
 /**
  * Lists the differences between a week's two copies, in time order.
@@ -16,17 +16,25 @@ export function listDraftChanges(workingShifts, publishedShifts) {
 
   const additionsAndEdits = workingShifts
     .map((after) => ({ before: publishedById.get(after.id) ?? null, after }))
-    .filter(({ before, after }) => !before || differsIn(COMPARED_FIELDS, before, after));
+    .filter(({ before, after }) => !before || hasChangedField(COMPARED_FIELDS, before, after));
   const deletions = publishedShifts
     .filter(({ id }) => !workingIds.has(id))
     .map((before) => ({ before, after: null }));
   return [...additionsAndEdits, ...deletions].sort((first, second) => getStart(first) - getStart(second));
 }
 
-/** A shift with a time entry cannot be deleted or reassigned. */
+/** A shift with a time entry cannot be deleted, reassigned or moved to another date. */
 export function isBlockedByTimeEntry({ before, after }) {
-  return Boolean(before?.hasTimeEntry) && after?.membershipId !== before.membershipId;
+  if (!before?.hasTimeEntry) return false;
+  return !after || hasChangedField(['membershipId', 'date'], before, after);
 }
+
+/** Returns the working-copy row that reverts a change. */
+export const buildRestoredShift = ({ before, after }) => ({
+  ...before,
+  version: (after?.version ?? 0) + 1,
+  sourceKey: after?.sourceKey,
+});
 
 /** A reassignment affects both members. */
 export function listAffectedMembershipIds(changes) {
@@ -38,6 +46,6 @@ export function listAffectedMembershipIds(changes) {
 /** Returns the `previousTimes` to publish with a changed shift. */
 export function getPreviousTimes({ before, after }) {
   if (before?.membershipId !== after.membershipId) return null;
-  if (!differsIn(TIME_FIELDS, before, after)) return before.previousTimes;
+  if (!hasChangedField(TIME_FIELDS, before, after)) return before.previousTimes;
   return { date: before.date, startTime: before.startTime, endTime: before.endTime };
 }

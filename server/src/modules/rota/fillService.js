@@ -12,8 +12,8 @@ import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { describeShiftNotice } from '../shifts/shiftResponses.js';
 import { upsertShifts } from '../shifts/shiftStorage.js';
 import { findLengthErrors, resolveShiftInstants } from '../shifts/shiftTimes.js';
+import { findDraftBlocker } from './draftAssignments.js';
 import { listMissingItems } from './missingItems.js';
-import { findRetentionBlocker } from './retainedAssignments.js';
 import {
   findRotaWeek,
   getEditableBranch,
@@ -53,7 +53,7 @@ function planShifts(candidates, schedules) {
     // A clock change can take a copied night shift over the maximum length.
     const lengthErrors = findLengthErrors(shift);
     const schedule = schedules.get(shift.membershipId);
-    const blocker = schedule && findRetentionBlocker(schedule, shift);
+    const blocker = schedule && findDraftBlocker(schedule, shift);
 
     if (lengthErrors) {
       plan.skippedShifts.push(describeShiftNotice(shift, Object.values(lengthErrors)[0]));

@@ -11,7 +11,7 @@ function describeChange({ before, after }, membershipId) {
   return `${describeShift(before)} is now ${describeShift(after)}.`;
 }
 
-/** Lists those of `members` whom publishing `changes` notifies. Staff without an account cannot be told. */
+/** Lists those of `members` whom publishing `changes` notifies. A member without an account is excluded. */
 export function listRecipients(changes, members) {
   const affectedIds = listAffectedMembershipIds(changes.filter((change) => !isBlockedByTimeEntry(change)));
   return members.filter(
@@ -20,7 +20,7 @@ export function listRecipients(changes, members) {
 }
 
 /** @param {object} rotaWeek The row as it was before publishing. */
-export function buildPublishMessage({ rotaWeek, branch, changes, membershipId }) {
+export function buildPublishMessage({ rotaWeek, branch, workingShifts, changes, membershipId }) {
   const ownChanges = changes.filter((change) => listAffectedMembershipIds([change]).includes(membershipId));
   const weekText = formatDateRange(rotaWeek.weekStart, addDays(rotaWeek.weekStart, 6));
   const message = {
@@ -29,11 +29,16 @@ export function buildPublishMessage({ rotaWeek, branch, changes, membershipId })
     path: `/rota?branchId=${branch.id}&date=${rotaWeek.weekStart}`,
   };
 
-  if (rotaWeek.status === 'draft') {
+  // Find cover publishes single shifts, so a draft week can contain a change to a published one.
+  if (
+    rotaWeek.status === 'draft' &&
+    ownChanges.every(({ before }) => before?.membershipId !== membershipId)
+  ) {
+    const shiftCount = workingShifts.filter((shift) => shift.membershipId === membershipId).length;
     return {
       ...message,
       title: `Your rota for ${weekText} is ready`,
-      body: `You have ${formatCount(ownChanges.length, 'shift')} at ${branch.name}.`,
+      body: `You have ${formatCount(shiftCount, 'shift')} at ${branch.name}.`,
     };
   }
   const body =

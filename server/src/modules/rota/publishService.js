@@ -8,8 +8,12 @@ import { notifyMembers } from '../notifications/notifyMembers.js';
 import { describeShift, describeShiftNotice } from '../shifts/shiftResponses.js';
 import { deferOverlapConstraints, upsertShifts } from '../shifts/shiftStorage.js';
 import { doRangesOverlap } from '../shifts/shiftTimes.js';
-import { buildRestoredShift } from './discardService.js';
-import { getPreviousTimes, isBlockedByTimeEntry, listAffectedMembershipIds } from './draftDiff.js';
+import {
+  buildRestoredShift,
+  getPreviousTimes,
+  isBlockedByTimeEntry,
+  listAffectedMembershipIds,
+} from './draftDiff.js';
 import { loadDraft, lockDraft } from './draftLookup.js';
 import { buildPublishMessage, listRecipients } from './publishMessages.js';
 import { getEditableRotaWeek } from './rotaWeekLookup.js';
@@ -72,7 +76,8 @@ export function publishRotaWeek(context, actor, rotaWeekId) {
     const { rotaWeek, ...draft } = await lockDraft(tx, actor, rotaWeekId);
     await deferOverlapConstraints(tx);
     const notices = await dropBlockedChanges(tx, draft);
-    const { changes } = notices.droppedChanges.length > 0 ? await loadDraft(tx, rotaWeekId) : draft;
+    const { workingShifts, changes } =
+      notices.droppedChanges.length > 0 ? await loadDraft(tx, rotaWeekId) : draft;
 
     await writePublishedCopy(tx, changes);
     await tx.db
@@ -84,7 +89,9 @@ export function publishRotaWeek(context, actor, rotaWeekId) {
     const recipients = listRecipients(changes, await listMembersByIds(tx, actor.orgId, draft.membershipIds));
     await notifyMembers(
       tx,
-      recipients.map(({ id }) => buildPublishMessage({ rotaWeek, branch, changes, membershipId: id })),
+      recipients.map(({ id }) =>
+        buildPublishMessage({ rotaWeek, branch, workingShifts, changes, membershipId: id }),
+      ),
     );
     broadcastToOrganisation(tx, actor.orgId, ['rota']);
     return { rotaWeek, notifiedCount: recipients.length, ...notices };

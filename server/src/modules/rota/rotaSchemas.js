@@ -50,7 +50,9 @@ const rotaShiftSchema = shiftSchema
   .extend({
     state: publicationStateSchema,
     version: z.int().nullable().meta({ description: 'Null in the published copy.' }),
-    canReassign: z.boolean().meta({ description: 'Whether the caller can delete or reassign the shift.' }),
+    canReassign: z
+      .boolean()
+      .meta({ description: 'Whether the caller can delete the shift or change its assignee or date.' }),
     isAssigneeAway: z.boolean(),
   })
   .meta({ id: 'RotaShift' });

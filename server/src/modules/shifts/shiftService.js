@@ -5,9 +5,10 @@ import { runTransaction } from '../../db/transaction.js';
 import { getWeekStart } from '../../lib/dates.js';
 import { createConflictError, createNotFoundError, createValidationError } from '../../lib/errors.js';
 import { requireBranchPermission } from '../../lib/permissions.js';
-import { assessAssignment } from '../assignments/assessAssignment.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
+import { findDraftBlocker, listDraftWarnings } from '../rota/draftAssignments.js';
+import { isBlockedByTimeEntry } from '../rota/draftDiff.js';
 import { ensureRotaWeek, findRotaWeek, getEditableBranch, lockRotaWeeks } from '../rota/rotaWeekLookup.js';
 import { getWorkingShift } from './shiftLookup.js';
 import { calculateShiftMinutes, findLengthErrors, resolveShiftInstants } from './shiftTimes.js';
@@ -22,7 +23,7 @@ function buildShift(actor, values) {
 }
 
 async function assessDraftShift(context, actor, shift, storedShift) {
-  const { membershipId, date, rotaWeekId } = shift;
+  const { membershipId, date } = shift;
   if (membershipId === null) return { blocker: null, warnings: [] };
 
   const schedules = await loadSchedules(context, actor.organisation, {
@@ -35,10 +36,12 @@ async function assessDraftShift(context, actor, shift, storedShift) {
   if (membershipId !== storedShift?.membershipId)
     requireBranchPermission(actor, 'rota.edit', schedule.member.branchIds);
 
-  const { blocker, warnings } = assessAssignment(schedule, shift, { draftRotaWeekId: rotaWeekId });
-  // The other fields stay editable when the assignee is sick or has left.
+  // The other fields stay editable when the assignee has since been removed or is on leave.
   const isSameAssignment = ASSIGNMENT_FIELDS.every((field) => shift[field] === storedShift?.[field]);
-  return { blocker: isSameAssignment ? null : blocker, warnings };
+  return {
+    blocker: isSameAssignment ? null : findDraftBlocker(schedule, shift),
+    warnings: listDraftWarnings(schedule, shift),
+  };
 }
 
 async function requireAssignable(tx, actor, shift, storedShift) {
@@ -47,11 +50,11 @@ async function requireAssignable(tx, actor, shift, storedShift) {
   return warnings;
 }
 
-function requireNoTimeEntry(shift) {
-  if (shift.hasTimeEntry) {
+function requireNoBlockingTimeEntry(change) {
+  if (isBlockedByTimeEntry(change)) {
     throw createConflictError(
       'shift_has_time_entry',
-      "Someone has clocked in for this shift, so it can't be deleted or given to someone else.",
+      "Someone has clocked in for this shift, so it can't be moved or deleted.",
     );
   }
 }
@@ -106,7 +109,7 @@ export function updateShift(context, actor, shiftId, values) {
     const { rotaWeek, storedShift } = await lockShift(tx, actor, shiftId, values);
     if (getWeekStart(values.date) !== rotaWeek.weekStart)
       throw createValidationError({ date: 'Choose a day in the same week.' });
-    if (values.membershipId !== storedShift.membershipId) requireNoTimeEntry(storedShift);
+    requireNoBlockingTimeEntry({ before: storedShift, after: values });
 
     const changedValues = buildShift(actor, { ...values, version: storedShift.version + 1 });
     const warnings = await requireAssignable(tx, actor, { ...storedShift, ...changedValues }, storedShift);
@@ -119,7 +122,7 @@ export function updateShift(context, actor, shiftId, values) {
 export function deleteShift(context, actor, shiftId, version) {
   return runTransaction(context, async (tx) => {
     const { rotaWeek, storedShift } = await lockShift(tx, actor, shiftId, { version });
-    requireNoTimeEntry(storedShift);
+    requireNoBlockingTimeEntry({ before: storedShift, after: null });
     await tx.db.delete(shifts).where(eq(shifts.id, shiftId));
     broadcastToManagers(tx, actor.orgId, ['rota']);
     return { rotaWeek };
