@@ -1,3 +1,5 @@
+import { createSicknessEpisode } from '../../server/test/factories/absences.js';
+import { createPublishedShift } from '../../server/test/factories/shifts.js';
 import { pressButton, setOnline } from '../support/interactions.js';
 import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 
@@ -12,6 +14,15 @@ test('My Week and a shift', async ({ demo, openDevice }) => {
   await setOnline(page, false);
   await pressButton(page, 'Clock in');
   await saveScreenshot(page, 'my-week-offline-on-shift');
+});
+
+test('My Week and the rota during sickness without an end date', async ({ team, openDevice }) => {
+  await createPublishedShift(team);
+  await createSicknessEpisode(team, { startDate: '2027-01-12', endDate: null });
+  await saveScreenshot(await openDevice(team.staff), 'my-week-away');
+  const page = await openDevice(team.manager, '/rota');
+  await pressButton(page, /^Tom.*, Friday 15 January.*add shift/);
+  await saveScreenshot(page, 'rota-editor-away');
 });
 
 test("a new Owner's My Week", async ({ team, openDevice }) => {

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeClockApi } from '../clock/fakeClockApi';
 import { buildMyWeek, buildOwnShift } from '../factories/myWeek';
 import { buildOwnerProfile } from '../factories/profiles';
+import { buildTimeEntry } from '../factories/timeEntries';
 import { advanceTime, pressButton, setOnline } from '../support/interactions';
 import { apiMock, renderApp } from '../support/renderApp';
 
@@ -25,6 +27,12 @@ describe('My Week', () => {
     await renderMyWeek({ shifts: [buildOwnShift({ isAway: true }), buildOwnShift({ date: '2027-01-13' })] });
 
     expect(await screen.findByText('Next shift · tomorrow')).toBeVisible();
+  });
+
+  it('reports the absence when the member is away for every upcoming shift', async () => {
+    await renderMyWeek({ shifts: [buildOwnShift({ isAway: true })] });
+
+    expect(await screen.findByText("You're away")).toBeVisible();
   });
 
   it('shows the previous times of a changed shift', async () => {
@@ -53,6 +61,30 @@ describe('My Week', () => {
     await pressButton(/Set your cover/);
 
     expect(await screen.findByText('Required cover')).toBeVisible();
+  });
+});
+
+describe('My Week with an open time entry', () => {
+  const mockOpenEntry = (overrides) => {
+    createFakeClockApi().state.entries = [buildTimeEntry({ endTime: null, ...overrides })];
+  };
+
+  it("does not show a later shift's end time", async () => {
+    mockOpenEntry({ date: '2027-01-12', startTime: '06:00' });
+
+    await renderMyWeek({ shifts: [buildOwnShift({ startTime: '17:00', endTime: '22:00' })] });
+    await screen.findByText('17:00 – 22:00');
+
+    expect(await screen.findByText('In at 06:00')).toBeVisible();
+  });
+
+  it('shows no worked time after a forgotten clock-out', async () => {
+    mockOpenEntry({ date: '2027-01-11', startTime: '09:00' });
+
+    await renderMyWeek();
+
+    expect(await screen.findByText('Since Mon 11 Jan, 09:00')).toBeVisible();
+    expect(screen.queryByText(/worked/)).toBeNull();
   });
 });
 

@@ -23,6 +23,7 @@ const AMARA_FRIDAY = { x: 273, y: 91 };
 const SOURCE_LABEL = /^Tom Hale, Wednesday 13 January, 09:00/;
 const TARGET_LABEL = /^Amara Osei, Friday 15 January, 09:00/;
 const SETTLE_DELAY_MS = 50;
+const TOUCHES_DOWN_EVENT_TYPE = 1;
 
 const listRenderedRowNames = () => [...new Set(RowHeader.mock.calls.map(([{ name }]) => name))];
 
@@ -35,8 +36,14 @@ async function emitGestureEvent(eventName, event) {
 
 const changeGestureState = (oldState, state, point) =>
   emitGestureEvent('onGestureHandlerStateChange', { oldState, state, ...point });
-const startDrag = (point) => changeGestureState(State.BEGAN, State.ACTIVE, point);
+const emitTouchDown = (point) =>
+  emitGestureEvent('onGestureHandlerEvent', { eventType: TOUCHES_DOWN_EVENT_TYPE, allTouches: [point] });
 const moveDrag = (point) => emitGestureEvent('onGestureHandlerEvent', { state: State.ACTIVE, ...point });
+
+async function startDrag(point, activationPoint = point) {
+  await emitTouchDown(point);
+  await changeGestureState(State.BEGAN, State.ACTIVE, activationPoint);
+}
 
 async function dragShift(sourcePoint, targetPoint, finalState = State.END) {
   await startDrag(sourcePoint);
@@ -73,6 +80,24 @@ it('renders no row during a drag', async () => {
 
   expect(screen.getByTestId('dragOverlay', { includeHiddenElements: true })).toHaveTextContent('09:0017:00');
   expect(listRenderedRowNames()).toEqual([]);
+});
+
+it('drags the pressed tile when the pointer enters the next cell before activation', async () => {
+  await startDrag({ ...TOM_WEDNESDAY, x: 201 }, { ...TOM_WEDNESDAY, x: 209 });
+
+  expect(screen.getByTestId('dragOverlay', { includeHiddenElements: true })).toHaveTextContent('09:0017:00');
+});
+
+it('does not move the previously dragged shift when a failed gesture activates', async () => {
+  // Reanimated logs a warning for `stateManager.fail` under Jest.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await dragShift(TOM_WEDNESDAY, TOM_WEDNESDAY);
+
+  await emitTouchDown(AMARA_FRIDAY);
+  await changeGestureState(State.FAILED, State.ACTIVE, AMARA_FRIDAY);
+  await changeGestureState(State.ACTIVE, State.END, AMARA_FRIDAY);
+
+  expect(listRequestBodies('put', '/shifts/shift-1')).toEqual([]);
 });
 
 it('renders only the source and target rows for a drop, its response and the refetch', async () => {

@@ -32,6 +32,7 @@ describe('findDropTarget', () => {
     ['an unassignable row', { x: WEDNESDAY_X, y: 200 }, 0],
     ['the space below the rows', { x: WEDNESDAY_X, y: 300 }, 0],
     ['the header above a scrolled list', { x: WEDNESDAY_X, y: -10 }, 100],
+    ['the refresh control', { x: WEDNESDAY_X, y: 30 }, -60],
   ])('returns null for %s', (_description, point, scrollOffset) => {
     expect(findDropTarget(layout, point, scrollOffset)).toBeNull();
   });

@@ -51,6 +51,18 @@ it('keeps a picked role label when the member changes', async () => {
   expect(screen.getByLabelText('Role')).toHaveDisplayValue('Counter');
 });
 
+it('previews a known role label, but not a partly typed one', async () => {
+  await openNewShift();
+
+  await fillField('Role', 'Coun');
+  await fillField('Role', 'Counter');
+
+  expect(listRequestBodies('post', '/shifts/preview').slice(-2)).toMatchObject([
+    { label: '' },
+    { label: 'Counter' },
+  ]);
+});
+
 it('shows a warning and leaves saving enabled', async () => {
   mockPreview({ warnings: [{ code: 'overtime', message: '2 h over contract.' }] });
 

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { buildRotaShift, buildRotaWeek } from '../factories/rotaWeeks';
-import { advanceTime, pressButton } from '../support/interactions';
+import { advanceTime, pressButton, setOnline } from '../support/interactions';
 import { apiMock, renderApp } from '../support/renderApp';
 import { mockRotaWeek } from '../support/rotaApi';
 
 const PERSIST_DELAY_MS = 2500;
+
+const buildPublishedShift = (overrides) =>
+  buildRotaShift({ version: null, canReassign: false, ...overrides });
 
 async function listStoredWeekStarts() {
   await advanceTime(PERSIST_DELAY_MS);
@@ -14,9 +17,8 @@ async function listStoredWeekStarts() {
 }
 
 beforeEach(async () => {
-  mockRotaWeek(
-    buildRotaWeek({ canEdit: false, shifts: [buildRotaShift({ version: null, canReassign: false })] }),
-  );
+  const shifts = [buildPublishedShift(), buildPublishedShift({ id: 'shift-2', membershipId: 'member-3' })];
+  mockRotaWeek(buildRotaWeek({ canEdit: false, shifts }));
   await renderApp({ path: '/rota' });
 });
 
@@ -31,6 +33,16 @@ it('opens the details of a tapped shift', async () => {
   await pressButton(/^Tom Hale, Wednesday 13 January/);
 
   expect(apiMock.history.get.map(({ url }) => url)).toContain('/shifts/shift-1');
+});
+
+it("shows a colleague's shift and the overlapping shifts offline", async () => {
+  await screen.findByText('Amara');
+  await setOnline(false);
+
+  await pressButton(/^Tom Hale, Wednesday 13 January/);
+
+  expect(await screen.findByText('Dispenser · High Street')).toBeVisible();
+  expect(screen.getByText('Amara Osei')).toBeVisible();
 });
 
 it('explains an unpublished week', async () => {

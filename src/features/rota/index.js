@@ -11,7 +11,7 @@ export { ShiftFields } from './components/ShiftFields';
 export { getPreviewRefusal, ShiftPreviewNotice } from './components/ShiftPreviewNotice';
 export { WeekdayGrid } from './components/WeekdayGrid';
 export { WeekHeader } from './components/WeekHeader';
-export { useOfflineRota, useRotaWeekQuery } from './hooks/rotaWeekQueries';
+export { findCachedRotaWeek, useOfflineRota, useRotaWeekQuery } from './hooks/rotaWeekQueries';
 export { useShiftPreviewQuery, useShiftSuggestionsQuery } from './hooks/shiftQueries';
 export { useResultSheet } from './hooks/useResultSheet';
 export { useRotaPeriod } from './hooks/useRotaPeriod';

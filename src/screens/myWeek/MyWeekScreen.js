@@ -1,5 +1,5 @@
 import { Columns, ListPlaceholder, Placeholder, QueryView, Screen, TopBar } from '../../components';
-import { ClockButtons, UnsentEventsBanner, useClockStatus } from '../../features/clock';
+import { ClockButtons, UnsentEventsBanner, useClock, useClockStatus } from '../../features/clock';
 import {
   DueTasks,
   LatestAnnouncement,
@@ -46,11 +46,12 @@ function MyWeekPlaceholder() {
 
 export function MyWeekScreen() {
   const myWeekQuery = useMyWeekQuery();
-  const clockStatus = useClockStatus();
+  const clock = useClock();
+  const { waitingCount } = useClockStatus();
 
   return (
-    <Screen isRefreshable showsOfflineNotice={clockStatus.waitingCount === 0} topBar={<GreetingBar />}>
-      <NextShiftHero shifts={myWeekQuery.data?.shifts} clockStatus={clockStatus}>
+    <Screen isRefreshable showsOfflineNotice={waitingCount === 0} topBar={<GreetingBar />}>
+      <NextShiftHero shifts={myWeekQuery.data?.shifts} clock={clock}>
         <ClockButtons isOnHero />
       </NextShiftHero>
       <UnsentEventsBanner />

@@ -1,26 +1,45 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, HeroCard } from '../../../components';
-import { formatTimeRange } from '../../../lib/dateFormats';
+import { HeroCard } from '../../../components';
+import { formatDate, formatTimeRange } from '../../../lib/dateFormats';
 import { formatHoursMinutes } from '../../../lib/numberFormats';
 import { joinDetails } from '../../../lib/textFormats';
 import { useCurrentTime } from '../../session';
-import { describeShiftStart, findNextShift } from '../lib/ownShifts';
+import { describeShiftStart, listUpcomingShifts } from '../lib/ownShifts';
+import { HeroTexts } from './HeroTexts';
 
-function describeOpenEntry(clockStatus, nextShift, currentTime) {
-  const isShiftRunning = nextShift && nextShift.date <= currentTime.date;
+const UNLOADED_TEXTS = {
+  caption: 'Time clock',
+  headline: 'Clocked out',
+  detail: 'You can clock in without signal',
+};
+const NO_SHIFT_TEXTS = { caption: 'Next shift', headline: 'Nothing yet', detail: "We'll let you know" };
+const ABSENCE_TEXTS = {
+  caption: 'Next shift',
+  headline: "You're away",
+  detail: 'Your shifts are listed below',
+};
+
+function describeOpenEntry({ status, openEntry, shift, workedMinutes, isOverdue }) {
+  if (isOverdue) {
+    return {
+      caption: 'Time clock',
+      headline: 'Still clocked in',
+      detail: `Since ${formatDate(openEntry.date)}, ${openEntry.startTime}`,
+    };
+  }
   return {
-    caption: clockStatus.status === 'onBreak' ? 'On a break' : 'On shift',
-    headline: `${formatHoursMinutes(clockStatus.workedMinutes)} worked`,
-    detail: joinDetails(`In at ${clockStatus.clockInTime}`, isShiftRunning && `until ${nextShift.endTime}`),
+    caption: status === 'onBreak' ? 'On a break' : 'On shift',
+    headline: `${formatHoursMinutes(workedMinutes)} worked`,
+    detail: joinDetails(`In at ${openEntry.startTime}`, shift && `until ${shift.endTime}`),
   };
 }
 
-function describeHero(shifts, clockStatus, currentTime) {
-  const nextShift = shifts && findNextShift(shifts, currentTime);
-  if (clockStatus.status !== 'out') return describeOpenEntry(clockStatus, nextShift, currentTime);
-  if (!shifts)
-    return { caption: 'Time clock', headline: 'Clocked out', detail: 'You can clock in without signal' };
-  if (!nextShift) return { caption: 'Next shift', headline: 'Nothing yet', detail: "We'll let you know" };
+function describeHero(shifts, clock, currentTime) {
+  if (clock.openEntry) return describeOpenEntry(clock);
+  if (!shifts) return UNLOADED_TEXTS;
+
+  const upcomingShifts = listUpcomingShifts(shifts, clock.todayEntries, currentTime);
+  const nextShift = upcomingShifts.find((shift) => !shift.isAway);
+  if (!nextShift) return upcomingShifts.length > 0 ? ABSENCE_TEXTS : NO_SHIFT_TEXTS;
   return {
     caption: describeShiftStart(nextShift, currentTime),
     headline: formatTimeRange(nextShift),
@@ -29,25 +48,12 @@ function describeHero(shifts, clockStatus, currentTime) {
 }
 
 /** `shifts` is undefined until My Week has loaded. `children` are the clock buttons, which never wait for it. */
-export function NextShiftHero({ shifts, clockStatus, children }) {
-  const { caption, headline, detail } = describeHero(shifts, clockStatus, useCurrentTime());
-
+export function NextShiftHero({ shifts, clock, children }) {
+  const currentTime = useCurrentTime();
   return (
     <HeroCard>
-      <View accessible style={styles.texts}>
-        <AppText variant="captionStrong" color="onHero">
-          {caption}
-        </AppText>
-        <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.3}>
-          {headline}
-        </AppText>
-        <AppText color="onHero" numberOfLines={2} style={styles.detail}>
-          {detail}
-        </AppText>
-      </View>
+      <HeroTexts {...describeHero(shifts, clock, currentTime)} />
       {children}
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({ texts: { gap: 2 }, detail: { maxWidth: '80%' } });

@@ -1,27 +1,22 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Banner, Card, Columns, HeroCard, StatTile } from '../../../components';
 import { formatLongDate, formatTimeRange } from '../../../lib/dateFormats';
 import { formatDuration, formatHours } from '../../../lib/numberFormats';
 import { joinDetails } from '../../../lib/textFormats';
 import { describePreviousTimes } from '../lib/shiftTexts';
+import { HeroTexts } from './HeroTexts';
 
 export function ShiftSummary({ shift }) {
   return (
     <>
       <HeroCard>
-        <View style={styles.texts}>
-          <AppText variant="captionStrong" color="onHero">
-            {joinDetails(formatLongDate(shift.date), shift.endTime < shift.startTime && 'overnight')}
-          </AppText>
-          <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.3}>
-            {formatTimeRange(shift)}
-          </AppText>
-          <AppText color="onHero" style={styles.detail}>
-            {joinDetails(shift.label, shift.branchName)}
-          </AppText>
-        </View>
+        <HeroTexts
+          caption={joinDetails(formatLongDate(shift.date), shift.endTime < shift.startTime && 'overnight')}
+          headline={formatTimeRange(shift)}
+          detail={joinDetails(shift.label, shift.branchName)}
+        />
       </HeroCard>
       {shift.previousTimes && <Banner title="Changed." message={`${describePreviousTimes(shift)}.`} />}
       <Columns>
@@ -34,7 +29,7 @@ export function ShiftSummary({ shift }) {
         />
       </Columns>
       {shift.note !== '' && (
-        <Card style={styles.texts}>
+        <Card style={styles.note}>
           <AppText variant="caption" color="textMuted">
             Note
           </AppText>
@@ -45,4 +40,4 @@ export function ShiftSummary({ shift }) {
   );
 }
 
-const styles = StyleSheet.create({ texts: { gap: 2 }, detail: { maxWidth: '70%' } });
+const styles = StyleSheet.create({ note: { gap: 2 } });

@@ -1,6 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createPersistedQueryOptions } from '../../../api/queryPersistence';
+import { findCachedRotaWeek } from '../../rota';
+import { useProfile } from '../../session';
 import { fetchMyWeek, fetchShiftDetail } from '../api/myWeekRequests';
+import { buildCachedShiftDetail } from '../lib/cachedShiftDetail';
 
 const myWeekKeys = { week: ['myWeek'], shift: (shiftId) => ['myWeek', 'shift', shiftId] };
 
@@ -18,14 +21,20 @@ export function useMyWeekQuery() {
   });
 }
 
-/** The member's own shift starts from My Week's copy, so it opens immediately and offline. */
+/** The initial data comes from My Week or the team rota, so a shift opens immediately and offline. */
 export function useShiftDetailQuery(shiftId) {
   const queryClient = useQueryClient();
+  const { branches } = useProfile();
   return useQuery({
     queryKey: myWeekKeys.shift(shiftId),
     queryFn: () => fetchShiftDetail(shiftId),
-    initialData: () => queryClient.getQueryData(myWeekKeys.week)?.shifts.find(({ id }) => id === shiftId),
+    initialData: () =>
+      buildCachedShiftDetail(shiftId, {
+        myWeek: queryClient.getQueryData(myWeekKeys.week),
+        rotaWeek: findCachedRotaWeek(queryClient, shiftId),
+        branches,
+      }),
     initialDataUpdatedAt: 0,
-    meta: { topics: ['rota', 'members'] },
+    meta: { topics: ['rota', 'members', 'absences'] },
   });
 }

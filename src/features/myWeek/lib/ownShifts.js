@@ -5,11 +5,11 @@ import { formatDuration } from '../../../lib/numberFormats';
 const MINUTE_MS = 60_000;
 const COUNTDOWN_MINUTES = 180;
 
-/** Returns the running or next shift that the member has neither worked nor is away for. */
-export function findNextShift(shifts, currentTime) {
-  return shifts.find(
-    (shift) => Date.parse(shift.end) > currentTime.instantMs && shift.workedMinutes === null && !shift.isAway,
-  );
+/** Lists the running and future shifts that the member has not worked. `todayEntries` includes unsent ones. */
+export function listUpcomingShifts(shifts, todayEntries, currentTime) {
+  const isWorked = (shift) =>
+    shift.workedMinutes !== null || todayEntries.some(({ shiftId }) => shiftId === shift.id);
+  return shifts.filter((shift) => Date.parse(shift.end) > currentTime.instantMs && !isWorked(shift));
 }
 
 /** `Next shift · starts in 19 min` */

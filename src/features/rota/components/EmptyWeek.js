@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, useRefreshControl } from '../../../components';
+import { GUTTER } from '../../../theme';
 
-/** An `EmptyState` in the place of the grid, which scrolls and has pull to refresh. */
+/** An `EmptyState` that scrolls and has pull to refresh. */
 export function EmptyWeek(emptyStateProps) {
   const refreshControl = useRefreshControl();
   return (
@@ -11,4 +12,4 @@ export function EmptyWeek(emptyStateProps) {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 16 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: GUTTER } });

@@ -1,13 +1,12 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
-import { createStyleHook, PRESSED_STYLE, useTheme } from '../../../theme';
+import { createStyleHook, PRESSED_STYLE } from '../../../theme';
 import { TILE_GAP } from '../lib/gridLayout';
+import { GridText } from './GridText';
 import { MarkerTile } from './GridTiles';
 
 /** The part of a cell below its shifts. It shows the cell's markers, and adds a shift through `onPress(cell)`. */
 export function FreeSlot({ cell, showsAddIcon, onPress }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const label = [cell.label, ...cell.markers.map(({ description }) => description)].join(', ');
   const markerTiles = cell.markers.map((marker, markerIndex) => (
     <MarkerTile key={markerIndex} marker={marker} />
@@ -32,7 +31,10 @@ export function FreeSlot({ cell, showsAddIcon, onPress }) {
       {markerTiles}
       {showsAddIcon && (
         <View style={styles.addIcon}>
-          <Plus size={14} color={colors.controlBorder} />
+          {/* A glyph, because a pattern for 50 members would mount 350 native SVG views. */}
+          <GridText variant="body" color="controlBorder">
+            +
+          </GridText>
         </View>
       )}
     </Pressable>

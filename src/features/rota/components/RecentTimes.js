@@ -2,9 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { ChipBar, Placeholder } from '../../../components';
 import { formatTimeRange } from '../../../lib/dateFormats';
 import { MIN_TOUCH_SIZE } from '../../../theme';
+import { useShiftSuggestionsQuery } from '../hooks/shiftQueries';
 
 /** Chips that fill the times and the break of `form` from the branch's recent shifts. */
-export function RecentTimes({ form, suggestionsQuery }) {
+export function RecentTimes({ form, branchId }) {
+  const suggestionsQuery = useShiftSuggestionsQuery(branchId);
   const [startTime, endTime] = useWatch({ control: form.control, name: ['startTime', 'endTime'] });
   const timesByText = new Map(suggestionsQuery.data?.times.map((times) => [formatTimeRange(times), times]));
 

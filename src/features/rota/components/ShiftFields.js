@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Columns, SelectField, TextField, TimeField } from '../../../components';
-import { useShiftSuggestionsQuery } from '../hooks/shiftQueries';
+import { useRoleLabels } from '../hooks/shiftQueries';
 import { RecentTimes } from './RecentTimes';
 import { RoleLabelField } from './RoleLabelField';
 
@@ -10,19 +10,14 @@ const OPEN_SHIFT_ROW = { id: null, name: 'Open shift', isAssignable: true };
 /** The fields that a shift and a pattern item share. `form` holds the result of `toShiftFormValues`. */
 export function ShiftFields({ form, branchId, members, dayOptions, isNew, canReassign = true }) {
   const { control } = form;
-  const suggestionsQuery = useShiftSuggestionsQuery(branchId);
+  const { defaultValues } = form.formState;
+  const roleLabels = useRoleLabels(branchId, members);
   const membershipId = useWatch({ control, name: 'membershipId' });
 
   const staffOptions = [OPEN_SHIFT_ROW, ...members]
-    .filter(
-      ({ id, isAssignable }) =>
-        (canReassign && isAssignable) || id === form.formState.defaultValues.membershipId,
-    )
+    .filter(({ id, isAssignable }) => (canReassign && isAssignable) || id === defaultValues.membershipId)
     .map(({ id, name }) => ({ value: id, label: name }));
-  const roleLabels = new Set([
-    ...(suggestionsQuery.data?.labels ?? []),
-    ...members.map(({ roleLabel }) => roleLabel),
-  ]);
+  const allowedDayOptions = dayOptions.filter(({ value }) => canReassign || value === defaultValues.weekday);
   const assignee = members.find(({ id }) => id === membershipId);
 
   return (
@@ -32,10 +27,10 @@ export function ShiftFields({ form, branchId, members, dayOptions, isNew, canRea
           <SelectField control={control} name="membershipId" label="Staff" options={staffOptions} />
         </View>
         <View style={styles.day}>
-          <SelectField control={control} name="weekday" label="Day" options={dayOptions} />
+          <SelectField control={control} name="weekday" label="Day" options={allowedDayOptions} />
         </View>
       </View>
-      <RecentTimes form={form} suggestionsQuery={suggestionsQuery} />
+      <RecentTimes form={form} branchId={branchId} />
       <Columns>
         <TimeField control={control} name="startTime" label="Start" />
         <TimeField control={control} name="endTime" label="End" />
@@ -49,7 +44,7 @@ export function ShiftFields({ form, branchId, members, dayOptions, isNew, canRea
       </Columns>
       <RoleLabelField
         form={form}
-        labels={[...roleLabels].filter(Boolean)}
+        labels={roleLabels}
         defaultLabel={isNew ? assignee?.roleLabel : undefined}
       />
     </>

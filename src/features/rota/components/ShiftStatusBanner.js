@@ -14,9 +14,7 @@ export function ShiftStatusBanner({ shift, isStale, canLeave, onReload, onFindCo
     );
   }
   if (!shift.canReassign) {
-    return (
-      <Banner message="Someone has clocked in for this shift, so it can't be deleted or given to someone else." />
-    );
+    return <Banner message="Someone has clocked in for this shift, so it can't be moved or deleted." />;
   }
   if (!needsCover(shift)) return null;
   return (

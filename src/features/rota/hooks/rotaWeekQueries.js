@@ -37,6 +37,14 @@ function buildQueryOptions(week, persistedWeeks) {
 /** @param {{ branchId: string, weekStart: string }} week */
 export const useRotaWeekQuery = (week) => useQuery(buildQueryOptions(week, usePersistedWeeks()));
 
+/** Returns the cached published copy that contains `shiftId`, or undefined. */
+export function findCachedRotaWeek(queryClient, shiftId) {
+  return queryClient
+    .getQueriesData({ queryKey: rotaKeys.weeks })
+    .map(([, rotaWeek]) => rotaWeek)
+    .find((rotaWeek) => rotaWeek && !rotaWeek.canEdit && rotaWeek.shifts.some(({ id }) => id === shiftId));
+}
+
 /** Keeps the persisted weeks current while the rota is not on screen, and evicts those that have passed. */
 export function useOfflineRota() {
   const queryClient = useQueryClient();

@@ -11,6 +11,12 @@ export function useShiftSuggestionsQuery(branchId) {
   });
 }
 
+/** Lists the role labels of the branch's recent shifts and of `members`. */
+export function useRoleLabels(branchId, members) {
+  const recentLabels = useShiftSuggestionsQuery(branchId).data?.labels ?? [];
+  return [...new Set([...recentLabels, ...members.map(({ roleLabel }) => roleLabel)])].filter(Boolean);
+}
+
 export function useShiftPreviewQuery(shift, { isEnabled = true } = {}) {
   return useQuery({
     queryKey: rotaKeys.shiftPreview(shift),

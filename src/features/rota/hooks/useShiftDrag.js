@@ -7,8 +7,9 @@ import { findDraggableTile, findDropTarget } from '../lib/gridLayout';
 
 export const DRAG_DELAY_MS = 250;
 
-const findShift = (rows, shiftId) =>
-  rows.flatMap((row) => row.cells.flatMap((cell) => cell.shifts)).find(({ id }) => id === shiftId);
+// `tile` can be null: iOS starts the long-press timer after `onTouchesDown`, even when that fails the gesture.
+const findShift = (rows, tile) =>
+  rows.flatMap((row) => row.cells.flatMap((cell) => cell.shifts)).find(({ id }) => id === tile?.shiftId);
 
 /**
  * One gesture serves the whole grid, because the list can unmount the source row while a drag scrolls it.
@@ -17,18 +18,18 @@ const findShift = (rows, shiftId) =>
 export function useShiftDrag({ rows, layout, scrollOffset, onDrop }) {
   const [drag, setDrag] = useState(null);
   const pointer = useSharedValue({ x: 0, y: 0 });
-  const draggedShiftId = useSharedValue(null);
+  const pressedTile = useSharedValue(null);
 
   function startDrag(tile, origin) {
-    const shift = findShift(rows, tile.shiftId);
+    const shift = findShift(rows, tile);
     if (!shift) return;
     impactAsync(ImpactFeedbackStyle.Medium);
     setDrag({ shift, tile, origin });
   }
 
-  function finishDrag(shiftId, target) {
+  function finishDrag(tile, target) {
     setDrag(null);
-    const shift = findShift(rows, shiftId);
+    const shift = findShift(rows, tile);
     const cell = target && rows[target.rowIndex].cells[target.dayIndex];
     if (!shift || !cell || cell.shifts.includes(shift)) return;
     impactAsync(ImpactFeedbackStyle.Light);
@@ -40,21 +41,23 @@ export function useShiftDrag({ rows, layout, scrollOffset, onDrop }) {
     .maxPointers(1)
     .activateAfterLongPress(DRAG_DELAY_MS)
     .onTouchesDown(({ allTouches }, stateManager) => {
-      // Elsewhere a long press must not block scrolling.
-      if (!findDraggableTile(layout, allTouches[0], scrollOffset.get())) stateManager.fail();
+      // The tile is selected here, because the pointer can move into the next cell before activation.
+      const tile =
+        allTouches.length === 1 ? findDraggableTile(layout, allTouches[0], scrollOffset.get()) : null;
+      pressedTile.set(tile);
+      // Outside a tile, a long press must not block scrolling.
+      if (!tile) stateManager.fail();
     })
     .onStart(({ x, y }) => {
-      const tile = findDraggableTile(layout, { x, y }, scrollOffset.get());
       pointer.set({ x, y });
-      draggedShiftId.set(tile?.shiftId);
-      if (tile) scheduleOnRN(startDrag, tile, { x, y, scrollOffset: scrollOffset.get() });
+      scheduleOnRN(startDrag, pressedTile.get(), { x, y, scrollOffset: scrollOffset.get() });
     })
     .onUpdate(({ x, y }) => {
       pointer.set({ x, y });
     })
     .onEnd(({ x, y }, isCompleted) => {
       const target = isCompleted ? findDropTarget(layout, { x, y }, scrollOffset.get()) : null;
-      scheduleOnRN(finishDrag, draggedShiftId.get(), target);
+      scheduleOnRN(finishDrag, pressedTile.get(), target);
     });
 
   return { gesture, drag, pointer };

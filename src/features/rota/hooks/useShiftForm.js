@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { getWeekday } from '../../../lib/dates';
 import { buildNewShift, normaliseBreakText, toShiftFormValues } from '../lib/shiftFormValues';
-import { useSaveShiftMutation, useShiftPreviewQuery } from './shiftQueries';
+import { useRoleLabels, useSaveShiftMutation, useShiftPreviewQuery } from './shiftQueries';
 
 function toEditorValues(shift) {
   const weekday = shift.weekday ?? getWeekday(shift.date);
@@ -12,6 +12,7 @@ function toEditorValues(shift) {
 export function useShiftForm({ rotaWeek, shift, cell }) {
   const form = useForm({ defaultValues: toEditorValues(shift ?? buildNewShift(cell, rotaWeek.shifts)) });
   const { label, note, version, ...assignment } = useWatch({ control: form.control });
+  const roleLabels = useRoleLabels(rotaWeek.branchId, rotaWeek.members);
   const saveMutation = useSaveShiftMutation();
   const isSaving = saveMutation.isPending || saveMutation.isSuccess;
 
@@ -22,7 +23,8 @@ export function useShiftForm({ rotaWeek, shift, cell }) {
     date: rotaWeek.days[weekday - 1].date,
     breakMin: normaliseBreakText(breakMin),
   });
-  const previewBody = buildBody(assignment);
+  // Only a known label is previewed, so that typing one does not send a request for each character.
+  const previewBody = buildBody({ ...assignment, label: roleLabels.includes(label) ? label : '' });
   // Once the shift is stored, another preview would report it as an overlap with itself.
   const previewQuery = useShiftPreviewQuery(previewBody, { isEnabled: !isSaving });
   const latestShift = rotaWeek.shifts.find(({ id }) => id === shift?.id) ?? shift;

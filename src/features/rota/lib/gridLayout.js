@@ -47,7 +47,9 @@ export function buildGridLayout(rows, { width, height }) {
 function findCell(layout, point, scrollOffset) {
   'worklet';
   const dayIndex = Math.min(DAY_COUNT - 1, Math.floor((point.x - NAME_COLUMN_WIDTH) / layout.columnWidth));
-  const rowIndex = layout.rows.findIndex(({ top, height }) => point.y + scrollOffset < top + height);
+  // `scrollOffset` is negative while iOS shows the refresh control.
+  const contentY = point.y + scrollOffset;
+  const rowIndex = layout.rows.findIndex(({ top, height }) => top <= contentY && contentY < top + height);
   if (dayIndex < 0 || rowIndex < 0 || point.y < 0 || point.y > layout.viewportHeight) return null;
   return {
     rowIndex,

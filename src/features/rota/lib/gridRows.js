@@ -26,9 +26,7 @@ function buildMemberHeader(member, members) {
 }
 
 function buildRow({ id, isAssignable, isCurrentUser, markers = [] }, header, shifts, dayLabels) {
-  const rowShifts = shifts
-    .filter((shift) => shift.membershipId === id)
-    .sort((first, second) => first.startTime.localeCompare(second.startTime));
+  const rowShifts = shifts.filter((shift) => shift.membershipId === id);
   const cells = dayLabels.map((dayLabel, dayIndex) => {
     const weekday = dayIndex + 1;
     const isInCell = (item) => item.weekday === weekday;
@@ -36,7 +34,9 @@ function buildRow({ id, isAssignable, isCurrentUser, markers = [] }, header, shi
       membershipId: id,
       weekday,
       label: `${header.name}, ${dayLabel}`,
-      shifts: rowShifts.filter(isInCell),
+      shifts: rowShifts
+        .filter(isInCell)
+        .sort((first, second) => first.startTime.localeCompare(second.startTime)),
       markers: markers.filter(isInCell),
     };
   });

@@ -24,7 +24,7 @@ function buildUnavailabilityMarker(period) {
   return {
     date: period.date,
     kind: 'unavailable',
-    lines: period.isAllDay ? ['All day'] : [period.startTime, period.endTime],
+    lines: period.isAllDay ? ["Can't", 'work'] : [period.startTime, period.endTime],
     description: `Can't work ${period.isAllDay ? 'all day' : formatTimeRange(period)}`,
   };
 }
