@@ -32,6 +32,7 @@ async function listRotaMessages(tx, demo) {
     const message = buildPublishMessage({
       rotaWeek: { ...rotaWeek, status: 'draft' },
       branch: findById(demo.branches, shift.branchId),
+      workingShifts: groupRows.map((row) => row.shift),
       changes: groupRows.map((row) => ({ before: null, after: row.shift })),
       membershipId: shift.membershipId,
     });
