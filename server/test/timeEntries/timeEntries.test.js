@@ -245,6 +245,12 @@ describe('listTimeActions', () => {
     ]);
   });
 
+  it('shows the hours of a closed entry that had no clock-out', async () => {
+    await createTimeEntry(team, { endTime: '07:00', flags: ['forgottenClockOut'] });
+
+    expect(await listActions(team.manager)).toMatchObject([{ detail: 'Tom · Mon 11 Jan · 22 h to pay' }]);
+  });
+
   it("excludes a manager's own items", async () => {
     await createAmendment(team, { membershipId: team.manager.id });
 

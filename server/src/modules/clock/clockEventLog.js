@@ -61,3 +61,12 @@ export async function applyEventOnce(context, actor, event, applyEvent) {
   if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.fieldErrors);
   return entry;
 }
+
+/** Logs `events` as accepted for `entry`, so that their own requests count as resends. */
+export function logAppliedEvents(tx, { id: entryId, membershipId }, events) {
+  const receivedAt = tx.getCurrentTime();
+  return tx.db
+    .insert(clockEvents)
+    .values(events.map((event) => ({ ...event, entryId, membershipId, receivedAt })))
+    .onConflictDoNothing();
+}

@@ -12,6 +12,8 @@ import { shiftSchema } from '../shifts/shiftSchemas.js';
 import { timeEntrySummarySchema } from '../timeEntries/timeEntrySchemas.js';
 import { ATTENDANCE_STATUSES } from './attendance.js';
 
+const MAX_LATER_EVENT_COUNT = 200;
+
 export const clockEventBodySchema = z
   .object({
     eventId: idSchema.meta({ description: 'Generated on the phone. A resend keeps it.' }),
@@ -24,6 +26,19 @@ export const clockEventBodySchema = z
     offline: z.boolean().default(false),
   })
   .meta({ id: 'ClockEventBody' });
+
+export const clockOutBodySchema = clockEventBodySchema
+  .extend({
+    finishedAt: z
+      .object({ date: dateSchema, time: timeSchema })
+      .optional()
+      .meta({ description: 'The local time given for a forgotten clock-out.' }),
+  })
+  .meta({ id: 'ClockOutBody' });
+
+const laterEventSchema = clockOutBodySchema
+  .pick({ eventId: true, occurredAt: true, finishedAt: true })
+  .extend({ type: z.enum(['breakStart', 'breakEnd', 'clockOut']) });
 
 const positionSchema = z.discriminatedUnion('status', [
   z.object({
@@ -41,17 +56,12 @@ export const clockInBodySchema = clockEventBodySchema
       .meta({ description: "Default: the shift's branch, or the member's only one." }),
     position: positionSchema.default({ status: 'unavailable' }),
     reason: noteSchema.default('').meta({ description: 'Explains a failed location check.' }),
+    laterEvents: z.array(laterEventSchema).max(MAX_LATER_EVENT_COUNT).optional().meta({
+      description:
+        "The entry's other queued events. Applied here only if another entry is open and the last is a clock-out.",
+    }),
   })
   .meta({ id: 'ClockInBody' });
-
-export const clockOutBodySchema = clockEventBodySchema
-  .extend({
-    finishedAt: z
-      .object({ date: dateSchema, time: timeSchema })
-      .optional()
-      .meta({ description: 'The local time given for a forgotten clock-out.' }),
-  })
-  .meta({ id: 'ClockOutBody' });
 
 export const clockStateSchema = z
   .object({

@@ -1,25 +1,32 @@
-import { createConflictError, createNotFoundError, createValidationError } from '../../lib/errors.js';
-import { countMinutesBetween, toInstant, toLocalDate } from '../../lib/timeZones.js';
+import { createConflictError, createNotFoundError } from '../../lib/errors.js';
+import { toLocalDate } from '../../lib/timeZones.js';
 import { isDateLocked } from '../payroll/periodLocks.js';
-import { addFlags, removeFlag } from '../timeEntries/entryFlags.js';
+import { addFlags } from '../timeEntries/entryFlags.js';
 import { reconcileNeighbours } from '../timeEntries/entryRevisions.js';
 import { appendHistory, insertEntry, updateEntry } from '../timeEntries/entryStorage.js';
-import { findOverlappingEntry, FORGOTTEN_CLOCK_OUT_MINUTES, pickTimes } from '../timeEntries/entryTimes.js';
+import { pickTimes } from '../timeEntries/entryTimes.js';
 import { countLateMinutes } from '../timeEntries/shiftMatching.js';
-import { getEntry } from '../timeEntries/timeEntryLookup.js';
+import { getEntry, listNearbyEntries } from '../timeEntries/timeEntryLookup.js';
 import { resolveWorkplace } from '../timeEntries/workplaceLookup.js';
-import { applyEventOnce } from './clockEventLog.js';
+import { applyEventOnce, logAppliedEvents } from './clockEventLog.js';
 import { listEarlierShiftEntries, listEntriesSince } from './clockLookup.js';
-import { closeEntry, endBreak, startBreak } from './entryTransitions.js';
+import { applyTransition, createClosedEntryError, flagOverlap } from './entryTransitions.js';
 import { assessEventTiming, truncateToMinute } from './eventTiming.js';
 import { checkLocation } from './locationCheck.js';
+
+const createClockedInError = () => createConflictError('already_clocked_in', 'You were already clocked in.');
 
 /** A pay period is locked only after it has ended, so a clock-in from today needs no query. */
 async function isAfterLock(tx, { id, timezone }, date) {
   return date < toLocalDate(tx.getCurrentTime(), timezone) && isDateLocked(tx, id, date);
 }
 
-async function applyClockIn(tx, actor, event) {
+const getTimeOptions = (tx, actor) => ({
+  timezone: actor.organisation.timezone,
+  currentTime: tx.getCurrentTime(),
+});
+
+async function buildOpenEntry(tx, actor, event) {
   const { membershipId, orgId, organisation } = actor;
   const timing = assessEventTiming(event, tx.getCurrentTime());
   const clockIn = truncateToMinute(event.occurredAt);
@@ -30,7 +37,7 @@ async function applyClockIn(tx, actor, event) {
     shift && clockIn > shift.start ? await listEarlierShiftEntries(tx, shift.id, clockIn) : [];
   const { flag: locationFlag, ...locationValues } = checkLocation(branch, event.position);
 
-  const entry = await insertEntry(tx, {
+  return {
     ...locationValues,
     id: event.entryId,
     orgId,
@@ -39,6 +46,7 @@ async function applyClockIn(tx, actor, event) {
     shiftId: shift?.id,
     date,
     clockIn,
+    breaks: [],
     lateMinutes: countLateMinutes({ clockIn }, shift, earlierEntries),
     offline: timing.offline,
     flags: addFlags(
@@ -49,68 +57,77 @@ async function applyClockIn(tx, actor, event) {
     ),
     flagReason: (locationFlag && event.reason) || null,
     status: 'open',
-  });
-  if (!entry) throw createConflictError('already_clocked_in', 'You were already clocked in.');
-  return entry;
+  };
+}
+
+/** Inserts a late entry already closed, so that it does not conflict with the member's open entry. */
+async function insertCompleteEntry(tx, actor, openEntry, { laterEvents, sentAt }) {
+  const closedEntry = laterEvents.reduce(
+    (entry, event) => applyTransition(entry, { ...event, sentAt }, getTimeOptions(tx, actor)),
+    openEntry,
+  );
+  const nearbyEntries = await listNearbyEntries(
+    tx,
+    actor.membershipId,
+    closedEntry.clockIn,
+    closedEntry.clockOut,
+  );
+  const insertedEntry = await insertEntry(tx, flagOverlap(closedEntry, nearbyEntries));
+  if (!insertedEntry) throw createClockedInError();
+  await logAppliedEvents(tx, insertedEntry, laterEvents);
+  await reconcileNeighbours(tx, insertedEntry);
+  return insertedEntry;
+}
+
+async function applyClockIn(tx, actor, event) {
+  const openEntry = await buildOpenEntry(tx, actor, event);
+  const insertedEntry = await insertEntry(tx, openEntry);
+  if (insertedEntry) return insertedEntry;
+  if (event.laterEvents?.at(-1)?.type !== 'clockOut') throw createClockedInError();
+  return insertCompleteEntry(tx, actor, openEntry, event);
 }
 
 async function createNotOpenError(tx, actor, entryId) {
   const { membershipId } = await getEntry(tx, actor, entryId);
-  return membershipId === actor.membershipId
-    ? createConflictError('entry_closed', 'This entry had already been closed.')
-    : createNotFoundError('time entry');
+  return membershipId === actor.membershipId ? createClosedEntryError() : createNotFoundError('time entry');
 }
 
-/** Returns the event's open `entry` with the marks that the event's timing adds, and the entries that it can overlap. */
-async function loadOpenEntry(tx, actor, event) {
-  const laterEntries = await listEntriesSince(tx, actor.membershipId, event.entryId);
-  const entry = laterEntries.find(({ id, status }) => id === event.entryId && status === 'open');
-  if (!entry) throw await createNotOpenError(tx, actor, event.entryId);
-  const { offline, flag } = assessEventTiming(event, tx.getCurrentTime());
-  return {
-    entry: { ...entry, offline: entry.offline || offline, flags: addFlags(entry.flags, flag) },
-    laterEntries,
-  };
+/** Returns the event's `openEntry`, and the entries that it can overlap. */
+async function loadOpenEntry(tx, actor, { entryId }) {
+  const entries = await listEntriesSince(tx, actor.membershipId, entryId);
+  const openEntry = entries.find(({ id, status }) => id === entryId && status === 'open');
+  if (!openEntry) throw await createNotOpenError(tx, actor, entryId);
+  return { openEntry, otherEntries: entries.filter((entry) => entry !== openEntry) };
 }
 
-const createBreakHandler = (changeBreaks) => async (tx, actor, event) => {
-  const { entry } = await loadOpenEntry(tx, actor, event);
-  return updateEntry(tx, entry, changeBreaks(entry, truncateToMinute(event.occurredAt)));
-};
-
-function resolveClockOut({ occurredAt, finishedAt }, timezone) {
-  if (!finishedAt) return truncateToMinute(occurredAt);
-  const clockOut = toInstant(finishedAt.date, finishedAt.time, timezone);
-  if (clockOut > occurredAt) throw createValidationError({ finishedAt: "That time hasn't happened yet." });
-  return clockOut;
+async function applyBreakEvent(tx, actor, event) {
+  const { openEntry } = await loadOpenEntry(tx, actor, event);
+  return updateEntry(tx, openEntry, applyTransition(openEntry, event, getTimeOptions(tx, actor)));
 }
 
 async function applyClockOut(tx, actor, event) {
-  const { entry, laterEntries } = await loadOpenEntry(tx, actor, event);
-  const times = closeEntry(entry, resolveClockOut(event, actor.organisation.timezone));
-  // Decided afresh, because the job also flags an entry whose clock-out was waiting on an offline phone.
-  const isForgotten =
-    event.finishedAt || countMinutesBetween(times.clockIn, times.clockOut) >= FORGOTTEN_CLOCK_OUT_MINUTES;
-  const flags = addFlags(
-    removeFlag(entry.flags, 'forgottenClockOut'),
-    isForgotten && 'forgottenClockOut',
-    findOverlappingEntry({ ...entry, ...times }, laterEntries) && 'overlap',
-  );
+  const { openEntry, otherEntries } = await loadOpenEntry(tx, actor, event);
+  const closedEntry = flagOverlap(applyTransition(openEntry, event, getTimeOptions(tx, actor)), otherEntries);
 
   if (event.finishedAt) {
     await appendHistory(tx, actor, [
-      { timeEntryId: entry.id, kind: 'finished', previousTimes: pickTimes(entry), newTimes: times },
+      {
+        timeEntryId: openEntry.id,
+        kind: 'finished',
+        previousTimes: pickTimes(openEntry),
+        newTimes: pickTimes(closedEntry),
+      },
     ]);
   }
-  const closedEntry = await updateEntry(tx, entry, { ...times, flags, status: 'closed' });
-  if (laterEntries.some(({ id }) => id !== entry.id)) await reconcileNeighbours(tx, closedEntry);
-  return closedEntry;
+  const updatedEntry = await updateEntry(tx, openEntry, closedEntry);
+  if (otherEntries.length > 0) await reconcileNeighbours(tx, openEntry);
+  return updatedEntry;
 }
 
 const HANDLERS_BY_EVENT_TYPE = {
   clockIn: applyClockIn,
-  breakStart: createBreakHandler(startBreak),
-  breakEnd: createBreakHandler(endBreak),
+  breakStart: applyBreakEvent,
+  breakEnd: applyBreakEvent,
   clockOut: applyClockOut,
 };
 

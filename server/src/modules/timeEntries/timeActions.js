@@ -3,7 +3,7 @@ import { amendments } from '../../db/schema/amendments.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';
-import { formatDate, formatTimeRange, getFirstName } from '../../lib/formatting.js';
+import { formatDate, formatHours, formatTimeRange, getFirstName } from '../../lib/formatting.js';
 import { hasPermission } from '../../lib/permissions.js';
 import { canApproveEntry } from './entryAccess.js';
 import { getFlagTitle } from './entryFlags.js';
@@ -18,7 +18,8 @@ const isDecidable = (table) =>
 
 // The status conditions are literals, so that a prepared statement can use the partial indexes.
 const selectFlaggedEntries = defineStatement('select_flagged_entry_actions', (db) => {
-  const { id, membershipId, branchId, date, status, flags, flagged, flagReason, distanceM } = timeEntries;
+  const { id, membershipId, branchId, date, status, workedMinutes, flags, flagged, flagReason, distanceM } =
+    timeEntries;
   return db
     .select({
       id,
@@ -26,6 +27,7 @@ const selectFlaggedEntries = defineStatement('select_flagged_entry_actions', (db
       branchId,
       date,
       status,
+      workedMinutes,
       flags,
       flagReason,
       distanceM,
@@ -59,12 +61,20 @@ const selectPendingAmendments = defineStatement('select_amendment_actions', (db)
 });
 
 function describeFlaggedEntry(actor, entry) {
-  const { id, date, memberName, flags, flagReason } = entry;
+  const { id, date, memberName, workedMinutes, flags, flagReason } = entry;
+  // The length of a forgotten entry is in doubt, so the approver has to see it.
+  const showsHours = flags.includes('forgottenClockOut') && workedMinutes > 0;
   return {
     kind: 'flaggedEntry',
     id,
     title: flags.map((flag) => getFlagTitle(flag, entry)).join(' · '),
-    detail: `${getFirstName(memberName)} · ${flagReason ? `“${flagReason}”` : formatDate(date)}`,
+    detail: [
+      getFirstName(memberName),
+      flagReason ? `“${flagReason}”` : formatDate(date),
+      showsHours && `${formatHours(workedMinutes)} to pay`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
     memberName,
     date,
     path: `/time-entries/${id}`,
