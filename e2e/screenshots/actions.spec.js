@@ -1,3 +1,4 @@
+import { getControl } from '../support/interactions.js';
 import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 
 test('Action Centre', async ({ demo, openDevice }) => {
@@ -8,6 +9,8 @@ test('Action Centre', async ({ demo, openDevice }) => {
     .first()
     .scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'actions-scrolled');
+  await getControl(page, 'radio', /^Gaps/).click();
+  await saveScreenshot(page, 'actions-gaps');
 });
 
 test('empty Action Centre', async ({ team, openDevice }) => {

@@ -52,6 +52,18 @@ it('removes an item that is approved in the list', async () => {
   expect(await screen.findByRole('radio', { name: 'All 1' })).toBeVisible();
 });
 
+it('ignores an approval immediately after another', async () => {
+  const nextItem = { ...expenseItem, id: 'expense-2', title: 'Expense · £90.00' };
+  await screen.findByText(expenseItem.title);
+  apiMock.onGet('/actions').reply(200, [nextItem]);
+  apiMock.onPost(/^\/expenses\//).reply(200, { id: 'expense-1' });
+  await pressButton(`Approve ${expenseItem.title}`);
+
+  await pressButton(`Approve ${nextItem.title}`);
+
+  expect(apiMock.history.post.filter(({ url }) => url.startsWith('/expenses/'))).toHaveLength(1);
+});
+
 it("shows the server's reason when an approval is refused", async () => {
   apiMock
     .onPost(/^\/expenses\/expense-1\//)

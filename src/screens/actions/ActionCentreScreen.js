@@ -2,10 +2,17 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList, ChipBar, EmptyState, Screen, SectionHeader, TopBar } from '../../components';
-import { ALL_FILTER, filterActions, listFilterOptions, useActionsQuery } from '../../features/actions';
+import {
+  ALL_FILTER,
+  filterActions,
+  groupActions,
+  listFilterOptions,
+  useActionsQuery,
+} from '../../features/actions';
 import { useBranchPicker } from '../../features/branches';
 import { InboxButton } from '../../features/notifications';
-import { ActionItem } from './ActionItem';
+import { usePressDebounce } from '../../lib/usePressDebounce';
+import { ActionGroup } from './ActionGroup';
 
 const SECTION_TITLES = { urgent: 'Urgent', waiting: 'Waiting for you', later: 'Coming up' };
 
@@ -13,19 +20,18 @@ export function ActionCentreScreen() {
   const branchPicker = useBranchPicker({ allowsAll: true });
   const actionsQuery = useActionsQuery(branchPicker.branchId);
   const [selectedFilter, setSelectedFilter] = useState(ALL_FILTER);
+  const approvalDebounce = usePressDebounce();
 
   const allItems = actionsQuery.data ?? [];
   const filterOptions = listFilterOptions(allItems);
   // Deciding the last item of a filter returns to the whole list.
   const filter = filterOptions.some(({ value }) => value === selectedFilter) ? selectedFilter : ALL_FILTER;
-  const items = filterActions(allItems, filter);
 
-  function renderItem(item) {
-    const isFirstOfSection = item === items.find(({ urgency }) => urgency === item.urgency);
+  function renderGroup({ items, urgency, startsSection }) {
     return (
-      <View style={styles.item}>
-        {isFirstOfSection && <SectionHeader title={SECTION_TITLES[item.urgency]} />}
-        <ActionItem item={item} />
+      <View style={styles.group}>
+        {startsSection && <SectionHeader title={SECTION_TITLES[urgency]} />}
+        <ActionGroup items={items} debounce={approvalDebounce} />
       </View>
     );
   }
@@ -41,10 +47,10 @@ export function ActionCentreScreen() {
     >
       <CardList
         query={actionsQuery}
-        items={items}
+        items={groupActions(filterActions(allItems, filter))}
         isGrouped={false}
-        getKey={({ kind, id }) => `${kind}:${id}`}
-        renderItem={renderItem}
+        initialNumToRender={5}
+        renderItem={renderGroup}
         header={
           allItems.length > 0 && (
             <ChipBar options={filterOptions} value={filter} onChange={setSelectedFilter} />
@@ -64,4 +70,4 @@ export function ActionCentreScreen() {
   );
 }
 
-const styles = StyleSheet.create({ item: { gap: 12 } });
+const styles = StyleSheet.create({ group: { gap: 12 } });

@@ -1,11 +1,16 @@
 import { Button, showErrorToast, showToast } from '../../../components';
 import { useRemoveCachedAction } from '../hooks/actionQueries';
 
-/** Approves `item` with its own feature's `mutation`, which takes `variables`. */
-export function ApproveButton({ item, mutation, variables = item.id }) {
+/**
+ * Approves `item` with its own feature's `mutation`, which takes `variables`. All rows share `debounce`, from
+ * `usePressDebounce`, because the next row's button moves to the position of an approved one.
+ */
+export function ApproveButton({ item, mutation, variables = item.id, debounce }) {
   const removeCachedAction = useRemoveCachedAction();
 
   async function approveItem() {
+    if (debounce.isDebouncing) return;
+    debounce.startDebounce();
     try {
       await mutation.mutateAsync(variables);
       removeCachedAction(item);

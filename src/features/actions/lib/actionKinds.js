@@ -3,7 +3,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Thermometer from 'lucide-react-native/icons/thermometer';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
@@ -11,7 +10,7 @@ export const ALL_FILTER = 'All';
 
 export const ACTION_KINDS = {
   gap: { filter: 'Gaps', icon: TriangleAlert, tone: 'danger' },
-  leave: { filter: 'Leave', icon: TreePalm, tone: 'teal' },
+  leave: { filter: 'Leave' },
   flaggedEntry: { filter: 'Time', icon: Flag, tone: 'warning' },
   amendment: { filter: 'Time', icon: PencilLine, tone: 'warning' },
   swap: { filter: 'Swaps', icon: ArrowLeftRight, tone: 'violet' },
