@@ -55,8 +55,6 @@ test('refused taps', async ({ demo, server, openDevice, setCurrentTime }) => {
   await getText(page, 'Not clocked in').waitFor();
   await setOnline(page, false);
   await pressButton(page, 'Clock in');
-  await setCurrentTime('2027-01-12T12:00:00Z');
-  await pressButton(page, 'Clock out');
   await setCurrentTime('2027-01-12T14:00:00Z');
   await createDemoEntry({ server, demo }, demo.members.priya, {
     date: demo.today,
@@ -67,6 +65,7 @@ test('refused taps', async ({ demo, server, openDevice, setCurrentTime }) => {
   await getText(page, 'Not recorded').waitFor();
   await saveScreenshot(page, 'clock-8-refused');
   await pressButton(page, 'Send as a request');
+  await pickDateTime(page, 'Finish', '12:00');
   await pressButton(page, 'Add a break');
   await saveScreenshot(page, 'time-entry-1-missing');
 });

@@ -114,6 +114,27 @@ test('delivers a whole offline shift once across a restart', async ({
     ]);
 });
 
+test('stores an offline shift that arrives while another entry is open', async ({
+  team,
+  openDevice,
+  setCurrentTime,
+}) => {
+  const page = await openDevice(team.staff, '/clock');
+  await getText(page, 'Not clocked in').waitFor();
+  await setOnline(page, false);
+  await setCurrentTime(toInstant('10:00'));
+  await pressButton(page, 'Clock in');
+  await setCurrentTime(toInstant('12:00'));
+  await pressButton(page, 'Clock out');
+  await setCurrentTime(toInstant('14:00'));
+  await createTimeEntry(team, { date: '2027-01-12', startTime: '13:00', endTime: null });
+
+  await setOnline(page, true);
+
+  await expect(getText(page, 'After 2 h')).toBeVisible();
+  expect(await listStaffEntries(team)).toMatchObject([{ workedMinutes: 120 }, { status: 'open' }]);
+});
+
 test('applies an approved amendment and shows the original', async ({ team, openDevice }) => {
   await createTimeEntry(team);
   const staffPage = await openDevice(team.staff, '/timesheet');

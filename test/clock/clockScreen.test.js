@@ -8,6 +8,21 @@ import { createFakeClockApi, listSentEvents, pressClockButton } from './fakeCloc
 
 let api;
 
+function buildClockShift({ startTime = '10:00', endTime = '18:00', ...overrides }) {
+  const [start, end] = [startTime, endTime].map((time) => `2027-01-12T${time}:00Z`);
+  return {
+    id: 'shift-1',
+    branchId: 'branch-1',
+    minutes: 480,
+    matchFrom: '2027-01-12T07:00:00Z',
+    startTime,
+    endTime,
+    start,
+    end,
+    ...overrides,
+  };
+}
+
 beforeEach(() => {
   api = createFakeClockApi();
 });
@@ -40,6 +55,18 @@ it('sends the next local 08:00 as the finish of a forgotten night entry', async 
   expect(screen.getByRole('button', { name: 'Clock in' })).toBeEnabled();
 });
 
+it('offers a break in the 15th hour of a 16 h shift', async () => {
+  jest.setSystemTime(new Date('2027-01-12T21:30:00Z'));
+  api.state.entries = [
+    buildTimeEntry({ date: '2027-01-12', startTime: '07:00', endTime: null, shiftId: 'shift-1' }),
+  ];
+  api.state.shifts = [buildClockShift({ startTime: '07:00', endTime: '23:00', minutes: 960 })];
+
+  await renderApp({ path: '/clock' });
+
+  expect(await screen.findByRole('button', { name: 'Start break' })).toBeVisible();
+});
+
 it('ignores a press on Clock out immediately after Clock in', async () => {
   await renderApp({ path: '/clock' });
   await pressButton('Clock in');
@@ -55,18 +82,7 @@ describe('with two branches', () => {
   });
 
   it("clocks in at the due shift's branch", async () => {
-    api.state.shifts = [
-      {
-        id: 'shift-1',
-        branchId: 'branch-2',
-        startTime: '10:00',
-        endTime: '18:00',
-        minutes: 480,
-        matchFrom: '2027-01-12T07:00:00Z',
-        start: '2027-01-12T10:00:00Z',
-        end: '2027-01-12T18:00:00Z',
-      },
-    ];
+    api.state.shifts = [buildClockShift({ branchId: 'branch-2' })];
     await renderApp({ profile, path: '/clock' });
 
     await pressClockButton('Clock in');

@@ -24,13 +24,15 @@ export function EditTimeEntryScreen({ navigation, route }) {
   const typedTimes = toTypedTimes(entry);
   return (
     <EntryForm
-      entry={entry}
+      // The taps of a voided entry can only be sent as a missing entry.
+      entry={entry.isVoided ? undefined : entry}
       isRequest={!entry.canCorrect}
       memberName={entry.memberName}
       initialValues={{
         ...typedTimes,
         ...failedEntry?.values,
         breaks: [...typedTimes.breaks, ...(failedEntry?.values.breaks ?? [])],
+        branchId: entry.branchId,
         version: entry.version,
       }}
       onSaved={closeForm}

@@ -22,6 +22,9 @@ export function NewTimeEntryScreen({ navigation, route }) {
   }
 
   const defaults = defaultsQuery.data;
+  // The member may have left the branch of the refused taps.
+  const branch =
+    defaults.branches.find(({ id }) => id === failedEntry?.values.branchId) ?? defaults.branches[0];
   return (
     <EntryForm
       isRequest={!defaults.canAdd}
@@ -29,9 +32,9 @@ export function NewTimeEntryScreen({ navigation, route }) {
       branches={defaults.branches}
       initialValues={{
         membershipId: defaults.membershipId,
-        branchId: defaults.branches[0]?.id,
         ...(defaults.shiftTimes && toTypedTimes(defaults.shiftTimes)),
         ...failedEntry?.values,
+        branchId: branch?.id,
       }}
       onSaved={closeForm}
     />

@@ -11,9 +11,10 @@ export async function fetchClockState() {
 
 /**
  * @param {import('../lib/eventStorage').ClockEvent} event
+ * @param {import('../lib/eventStorage').ClockEvent[]} [laterEvents] For a clock-in, the entry's other events.
  * @returns {Promise<Schemas['TimeEntrySummary']>}
  */
-export async function sendClockEvent(event) {
+export async function sendClockEvent(event, laterEvents) {
   const { eventId, entryId, membershipId, occurredAt, offline, branchId, position, reason, finishedAt } =
     event;
   const { data } = await httpClient.post(EVENT_TYPES[event.type].path, {
@@ -26,6 +27,7 @@ export async function sendClockEvent(event) {
     position,
     reason,
     finishedAt,
+    laterEvents,
     sentAt: new Date().toISOString(),
   });
   // A captive portal can answer 200 with its own page, which is not an acknowledgement.

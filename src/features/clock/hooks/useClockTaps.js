@@ -1,29 +1,20 @@
 import * as Haptics from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { usePressDebounce } from '../../../lib/usePressDebounce';
 import { useServices } from '../../../services/ServicesContext';
 import { useProfile } from '../../session';
 import { findLocationProblem } from '../lib/findLocationProblem';
 import { useClockQueue } from './queueHooks';
-
-// The buttons change at once, so the second half of a double tap would otherwise press the next action.
-const DEBOUNCE_MS = 600;
 
 /** @param {object} clock From `useClock`. */
 export function useClockTaps({ openEntry, dueShift }) {
   const membershipId = useProfile().membership.id;
   const { location } = useServices();
   const queue = useClockQueue();
-  const [isDebouncing, setIsDebouncing] = useState(false);
-
-  useEffect(() => {
-    if (!isDebouncing) return undefined;
-    const timeoutId = setTimeout(() => setIsDebouncing(false), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isDebouncing]);
+  const { isDebouncing, startDebounce } = usePressDebounce();
 
   function recordTap(type, values) {
     const eventId = queue.addEvent({ type, membershipId, entryId: openEntry?.id, ...values });
-    setIsDebouncing(true);
+    startDebounce();
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     return eventId;
   }

@@ -24,6 +24,10 @@ const TEMPORARY_ERROR_CODES = [
 // A sheet's button stays pressable while the sheet closes.
 const DOUBLE_TAP_MS = 500;
 
+// The query cache reaches storage up to 1 s after a change. Until then, the acknowledged event is the only
+// record of the tap that an offline cold start can read.
+const DELETION_DELAY_MS = 2000;
+
 const isRefusal = (error) =>
   error instanceof ApiError &&
   !error.isRetryable &&
@@ -37,7 +41,7 @@ function reportStorageFailure() {
   showErrorToast("This phone couldn't save that. Keep Rotaloom open until it has been sent.");
 }
 
-/** Keeps the events in `store` and in the phone's storage identical, and sends them. Starts restoring at once. */
+/** Keeps the events in `store` and in the phone's storage, and sends them. Starts restoring at once. */
 export function createClockQueue(store, queryClient) {
   const restoration = readStoredEvents()
     // The events stay in storage for the next launch.
@@ -54,33 +58,35 @@ export function createClockQueue(store, queryClient) {
   const listEvents = (predicate) => selectClockEvents(store.getState()).filter(predicate);
   const listWaitingEvents = (membershipId) =>
     listEvents((event) => event.membershipId === membershipId && !event.refusal);
+  const listEntryEvents = ({ membershipId, entryId }) =>
+    listWaitingEvents(membershipId).filter((event) => event.entryId === entryId);
 
   function saveEvents(events) {
     pendingWrite = writeStoredEvents(events).catch(reportStorageFailure);
     store.dispatch(setClockEvents(events));
   }
 
-  function deleteEvents(events) {
-    // An event that stays in storage is resent after the next launch, which changes nothing.
-    deleteStoredEvents(events).catch(() => {});
-    store.dispatch(removeClockEvents(events.map(({ eventId }) => eventId)));
+  // An event that stays in storage is resent after the next launch, which changes nothing.
+  const deleteFromStorage = (events) => deleteStoredEvents(events).catch(() => {});
+
+  async function acknowledgeEvent(event, entry) {
+    await setCachedEntry(queryClient, event.membershipId, entry);
+    store.dispatch(removeClockEvents([event.eventId]));
+    setTimeout(() => deleteFromStorage([event]), DELETION_DELAY_MS);
   }
 
   /** Resolves to false when the event has to be sent again. */
   async function sendEvent(event) {
     try {
       await pendingWrite;
-      await setCachedEntry(queryClient, event.membershipId, await sendClockEvent(event));
-      deleteEvents([event]);
+      const laterEvents = event.type === 'clockIn' ? listEntryEvents(event).slice(1) : undefined;
+      await acknowledgeEvent(event, await sendClockEvent(event, laterEvents));
     } catch (error) {
       if (!isRefusal(error)) {
         if (!event.isDelayed) saveEvents([{ ...event, isDelayed: true }]);
         return false;
       }
-      const entryEvents = listWaitingEvents(event.membershipId).filter(
-        ({ entryId }) => entryId === event.entryId,
-      );
-      saveEvents(entryEvents.map((entryEvent) => ({ ...entryEvent, refusal: error.message })));
+      saveEvents(listEntryEvents(event).map((entryEvent) => ({ ...entryEvent, refusal: error.message })));
     }
     invalidateTopics(queryClient, ['time']);
     return true;
@@ -116,8 +122,10 @@ export function createClockQueue(store, queryClient) {
     },
 
     discardEvents(events) {
-      lastTap = null;
-      deleteEvents(events);
+      const eventIds = events.map(({ eventId }) => eventId);
+      if (eventIds.includes(lastTap?.eventId)) lastTap = null;
+      store.dispatch(removeClockEvents(eventIds));
+      deleteFromStorage(events);
     },
 
     /** Sends until the queue is empty or an attempt fails. Concurrent calls share one run. Never rejects. */

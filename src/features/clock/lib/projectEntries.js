@@ -25,13 +25,14 @@ function buildEntry({ entryId, branchId, shiftId = null }, { instant, date, time
   };
 }
 
-// After a lost response the server's entry already has the event, so an event that does not fit is skipped.
+// After a lost response or a restart the server's entry already has the event, so an event that does not fit is skipped.
 function applyEvent(entry, type, { instant, time, note }) {
   if (entry.clockOut || type === 'clockIn') return entry;
   const runningBreak = getRunningBreak(entry);
   if (type === 'breakStart') {
     const newBreak = { start: instant, startTime: time, end: null, endTime: null, note };
-    return runningBreak ? entry : { ...entry, breaks: [...entry.breaks, newBreak] };
+    const isRecorded = entry.breaks.some(({ end }) => end === null || Date.parse(end) > Date.parse(instant));
+    return isRecorded ? entry : { ...entry, breaks: [...entry.breaks, newBreak] };
   }
   const breaks = entry.breaks.map((range) =>
     range === runningBreak ? { ...range, end: instant, endTime: time, note } : range,

@@ -2,9 +2,9 @@ import { addDays, toLocalDateTime } from '../../../lib/dates';
 
 const MINUTE_MS = 60_000;
 
-/** Returns the first local `time` after the entry's clock-in. The server ignores `instant`, which is for display. */
+/** Returns the first local `time` from the entry's clock-in. The server ignores `instant`, which is for display. */
 export function resolveFinishTime(entry, time, utcOffsets) {
-  const date = time > entry.startTime ? entry.date : addDays(entry.date, 1);
+  const date = time >= entry.startTime ? entry.date : addDays(entry.date, 1);
   const candidates = utcOffsets.map(
     ({ offsetMinutes }) => Date.parse(`${date}T${time}:00Z`) - offsetMinutes * MINUTE_MS,
   );

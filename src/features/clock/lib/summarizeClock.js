@@ -5,12 +5,18 @@ import { getRunningBreak } from './projectEntries';
 // The server's limit, repeated here so that an offline phone asks for the finish time too.
 const FORGOTTEN_CLOCK_OUT_MINUTES = 14 * 60;
 
-function countWorkedMinutes({ clockIn, clockOut, breaks }, instantMs) {
+function countWorkedMinutes({ clockIn, clockOut, breaks, flags }, instantMs) {
+  if (flags.some(({ code }) => code === 'overlap')) return 0;
   return breaks.reduce(
     (minutes, { start, end }) => minutes - countElapsedMinutes(start, end ?? instantMs),
     countElapsedMinutes(clockIn, clockOut ?? instantMs),
   );
 }
+
+/** A shift can last 16 h, and needs its break buttons until it ends. */
+const isEntryOverdue = ({ clockIn }, shift, instantMs) =>
+  countElapsedMinutes(clockIn, instantMs) >= FORGOTTEN_CLOCK_OUT_MINUTES &&
+  (!shift || Date.parse(shift.end) < instantMs);
 
 function getStatus(openEntry) {
   if (!openEntry) return 'out';
@@ -45,7 +51,6 @@ export function summarizeClock({ entries, shifts }, { instantMs, date, utcOffset
     hasStarted: timedEntries.length > 0,
     workedMinutes: timedEntries.reduce((sum, entry) => sum + countWorkedMinutes(entry, instantMs), 0),
     runningBreakMinutes: runningBreak ? countElapsedMinutes(runningBreak.start, instantMs) : 0,
-    isOverdue:
-      Boolean(openEntry) && countElapsedMinutes(openEntry.clockIn, instantMs) >= FORGOTTEN_CLOCK_OUT_MINUTES,
+    isOverdue: Boolean(openEntry) && isEntryOverdue(openEntry, shift, instantMs),
   };
 }
