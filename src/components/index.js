@@ -19,6 +19,7 @@ export { SelectField } from './forms/SelectField';
 export { StepperField } from './forms/StepperField';
 export { SwitchField, SwitchRow } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
+export { WeekdaysField } from './forms/WeekdaysField';
 export { HeroCard } from './HeroCard';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

@@ -16,15 +16,15 @@ import {
 } from '../../components';
 import {
   formatDailyWindow,
-  formatRecurrence,
   UnavailablePeriodSheet,
   useUnavailablePeriodsQuery,
 } from '../../features/availability';
 import { formatDate, formatDateRange } from '../../lib/dateFormats';
 import { joinDetails } from '../../lib/textFormats';
+import { formatWeekdays } from '../../lib/weekdayFormats';
 
 function formatDays({ weekdays, startDate, endDate }) {
-  if (weekdays) return formatRecurrence(weekdays);
+  if (weekdays) return formatWeekdays(weekdays);
   return startDate === endDate ? formatDate(startDate) : formatDateRange(startDate, endDate);
 }
 

@@ -3,11 +3,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Banner, Button, CardList, EmptyState, IconTile, ListRow, Screen, TopBar } from '../../components';
-import { formatDailyWindow, formatRecurrence } from '../../features/availability';
+import { formatDailyWindow } from '../../features/availability';
 import { useBranchPicker } from '../../features/branches';
 import { CoverRuleSheet, useCoverRulesQuery } from '../../features/cover';
 import { useShiftSuggestionsQuery } from '../../features/rota';
 import { joinDetails } from '../../lib/textFormats';
+import { formatWeekdays } from '../../lib/weekdayFormats';
 import { getCoolTone } from '../../theme';
 
 export function CoverRulesScreen() {
@@ -35,7 +36,7 @@ export function CoverRulesScreen() {
               />
             }
             title={joinDetails(rule.label || 'Any role', `at least ${rule.minCount}`)}
-            subtitle={joinDetails(formatRecurrence(rule.weekdays), formatDailyWindow(rule))}
+            subtitle={joinDetails(formatWeekdays(rule.weekdays), formatDailyWindow(rule))}
             onPress={() => setEditedRule(rule)}
           />
         )}

@@ -10,6 +10,7 @@ import {
   SegmentedControl,
   SwitchField,
   TextField,
+  WeekdaysField,
 } from '../../../components';
 import { useToday } from '../../session';
 import {
@@ -17,7 +18,6 @@ import {
   useSaveUnavailablePeriodMutation,
 } from '../hooks/availabilityQueries';
 import { DailyWindowFields } from './DailyWindowFields';
-import { WeekdaysField } from './WeekdaysField';
 
 const RECURRENCE_OPTIONS = [
   { value: 'weekly', label: 'Every week' },
@@ -80,7 +80,7 @@ export function UnavailablePeriodSheet({ period, onClose }) {
           onChange={(value) => form.setValue('recurrence', value)}
         />
         {recurrence === 'weekly' ? (
-          <WeekdaysField control={control} />
+          <WeekdaysField control={control} name="weekdays" label="Days" />
         ) : (
           <Columns>
             <DateField control={control} name="startDate" label="First day" />

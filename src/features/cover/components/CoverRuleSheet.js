@@ -2,15 +2,16 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   Button,
+  ChipBar,
   ConfirmSheet,
   FormSheet,
   RowGroup,
   showToast,
   StepperField,
   TextField,
-  ChipBar,
+  WeekdaysField,
 } from '../../../components';
-import { DailyWindowFields, WeekdaysField } from '../../availability';
+import { DailyWindowFields } from '../../availability';
 import { useDeleteCoverRuleMutation, useSaveCoverRuleMutation } from '../hooks/coverRuleQueries';
 
 const NEW_RULE_VALUES = {
@@ -62,7 +63,7 @@ export function CoverRuleSheet({ rule, roleLabels, onClose }) {
         <RowGroup>
           <StepperField control={control} name="minCount" label="People needed" min={1} />
         </RowGroup>
-        <WeekdaysField control={control} />
+        <WeekdaysField control={control} name="weekdays" label="Days" />
         <DailyWindowFields control={control} />
         {rule.id && (
           <Button

@@ -1,24 +1,26 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { AppText, FieldMessage, Touchable } from '../../../components';
-import { WEEKDAYS } from '../../../lib/dateFormats';
-import { createStyleHook, MIN_TOUCH_SIZE } from '../../../theme';
+import { WEEKDAYS } from '../../lib/dateFormats';
+import { createStyleHook, MIN_TOUCH_SIZE } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { FieldMessage } from './FieldFrame';
 
-/** The `weekdays` of a form, as seven toggles that fit one line on the narrowest phone. */
-export function WeekdaysField({ control }) {
+/** A non-empty array of ISO weekdays. Unlike `ChipsField`, it fits the week on one line on the narrowest phone. */
+export function WeekdaysField({ control, name, label, hint }) {
   const styles = useStyles();
   const {
     field: { value: weekdays, onChange },
     fieldState,
-  } = useController({ control, name: 'weekdays' });
+  } = useController({ control, name, rules: { required: 'Choose at least one day.' } });
 
-  function renderToggle({ value, name, label }) {
+  function renderToggle({ value, name: dayName, label: dayLabel }) {
     const isSelected = weekdays.includes(value);
     return (
       <Touchable
         key={value}
         role="checkbox"
-        aria-label={name}
+        aria-label={dayName}
         aria-checked={isSelected}
         onPress={() =>
           onChange(isSelected ? weekdays.filter((weekday) => weekday !== value) : [...weekdays, value])
@@ -26,19 +28,19 @@ export function WeekdaysField({ control }) {
         style={[styles.toggle, isSelected && styles.selectedToggle]}
       >
         <AppText variant="captionStrong" color={isSelected ? 'surface' : 'text'} maxFontSizeMultiplier={1.3}>
-          {label}
+          {dayLabel}
         </AppText>
       </Touchable>
     );
   }
 
   return (
-    <View role="group" aria-label="Days">
+    <View role="group" aria-label={label}>
       <AppText variant="caption" color="textMuted" style={styles.label}>
-        Days
+        {label}
       </AppText>
       <View style={styles.toggles}>{WEEKDAYS.map(renderToggle)}</View>
-      <FieldMessage error={fieldState.error} />
+      <FieldMessage error={fieldState.error} hint={hint} />
     </View>
   );
 }
