@@ -1,3 +1,5 @@
+import { createPublishedShift } from '../../server/test/factories/shifts.js';
+import { enableSwapApproval } from '../../server/test/factories/swaps.js';
 import { getControl, getText, pressButton } from '../support/interactions.js';
 import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 
@@ -28,6 +30,19 @@ test('find cover', async ({ demo, openDevice }) => {
   await saveScreenshot(page, 'cover-find-covered');
   await page.goto(`/find-cover?branchId=${demo.branches.highStreet.id}&date=2027-01-14`);
   await saveScreenshot(page, 'cover-find-empty');
+});
+
+test('find cover for a started or claimed shift', async ({ team, openDevice }) => {
+  await enableSwapApproval(team);
+  const openShift = { membershipId: null, label: 'Counter', breakMin: 30 };
+  const startedShift = await createPublishedShift(team, { ...openShift, date: '2027-01-12' });
+  const claimedShift = await createPublishedShift(team, openShift);
+  await team.staff.client.post('/swaps', { toShiftId: claimedShift.id });
+
+  const page = await openDevice(team.manager, `/find-cover?shiftId=${startedShift.id}`);
+  await saveScreenshot(page, 'cover-find-started');
+  await page.goto(`/find-cover?shiftId=${claimedShift.id}`);
+  await saveScreenshot(page, 'cover-find-claimed');
 });
 
 test('cover rules', async ({ demo, openDevice }) => {

@@ -16,7 +16,7 @@ test('offering a swap', async ({ server, demo, openDevice }) => {
   await pressButton(page, 'Show other roles');
   await saveScreenshot(page, 'swap-picker-give-away');
   await getControl(page, 'tab', 'Swap').click();
-  await pressButton(page, /^Wed 13 Jan.*Daniel/);
+  await pressButton(page, /^Sat 16 Jan.*Daniel/);
   await getText(page, /^Nothing changes until/).waitFor();
   await saveScreenshot(page, 'swap-request');
 });

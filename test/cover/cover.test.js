@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildManagerProfile } from '../factories/profiles';
+import { buildRotaShift, buildRotaWeek } from '../factories/rotaWeeks';
 import { fillField, pickDateTime, pressButton } from '../support/interactions';
 import { apiMock, listRequestBodies, renderApp } from '../support/renderApp';
 
@@ -30,6 +31,8 @@ describe('Find cover', () => {
         isOffered: false,
       },
     ],
+    hasStarted: false,
+    pendingClaim: null,
     canOffer: true,
     recipientCount: 1,
   };
@@ -72,6 +75,20 @@ describe('Find cover', () => {
       { membershipId: 'member-2', newShift: { startTime: '16:00', label: 'Pharmacist' } },
     ]);
   });
+});
+
+it("shows Sunday's night shift in Monday's Day view", async () => {
+  const nightShift = buildRotaShift({ date: '2027-01-10', startTime: '22:00', endTime: '07:00' });
+  apiMock
+    .onGet('/rotas')
+    .reply(({ params: { weekStart } }) => [
+      200,
+      buildRotaWeek({ weekStart, shifts: weekStart === '2027-01-04' ? [nightShift] : [] }),
+    ]);
+
+  await renderApp({ profile, path: '/rota?view=day&date=2027-01-11' });
+
+  expect(await screen.findByLabelText('Tom Hale, 22:00 – 07:00, Dispenser')).toBeOnTheScreen();
 });
 
 it('creates an overnight cover rule from the empty state', async () => {

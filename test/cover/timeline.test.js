@@ -3,7 +3,7 @@ import { buildRotaShift, buildRotaWeek } from '../factories/rotaWeeks';
 
 const NIGHT_SHIFT = buildRotaShift({ date: '2027-01-12', startTime: '22:00', endTime: '07:00' });
 
-const listRows = (shift, date) => listTimelineRows(buildRotaWeek({ shifts: [shift] }), [], date);
+const listRows = (shift, date) => listTimelineRows([buildRotaWeek({ shifts: [shift] })], [], date);
 
 it("starts the previous night's shift at midnight", () => {
   expect(listRows(NIGHT_SHIFT, '2027-01-13')).toMatchObject([{ startMinute: 0, endMinute: 420 }]);

@@ -2,6 +2,7 @@ import { assessAssignment } from '../../src/modules/assignments/assessAssignment
 import { resolveShiftInstants } from '../../src/modules/shifts/shiftTimes.js';
 
 const ORGANISATION = { timezone: 'Europe/London', weeklyThresholdHours: null };
+const ACTOR = { membershipId: 'owner-1', permissions: ['staff.view', 'org.admin'] };
 
 export const UNDER_18_MEMBER = { dateOfBirth: '2010-06-01' };
 
@@ -22,13 +23,20 @@ function buildShift(overrides, id) {
 export function findWarning(code, { member, shift, otherShifts = [], ...scheduleOverrides }) {
   const schedule = {
     organisation: ORGANISATION,
-    member: { name: 'Tom Hale', status: 'active', roleLabels: [], dateOfBirth: null, ...member },
+    member: {
+      id: 'member-1',
+      name: 'Tom Hale',
+      status: 'active',
+      roleLabels: [],
+      dateOfBirth: null,
+      ...member,
+    },
     contractVersions: [],
     absences: [],
     unavailablePeriods: [],
     shifts: otherShifts.map(buildShift),
     ...scheduleOverrides,
   };
-  const { warnings } = assessAssignment(schedule, buildShift(shift));
+  const { warnings } = assessAssignment(schedule, buildShift(shift), { actor: ACTOR });
   return warnings.find((warning) => warning.code === code)?.message ?? null;
 }

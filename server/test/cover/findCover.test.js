@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createSicknessEpisode } from '../factories/absences.js';
-import { createUnavailablePeriod } from '../factories/cover.js';
+import { createCoverRule, createUnavailablePeriod } from '../factories/cover.js';
 import { buildShiftBody, createDraftShift, createPublishedShift } from '../factories/shifts.js';
+import { enableSwapApproval } from '../factories/swaps.js';
 import { createBranch, createContract, createMember, createTeam } from '../factories/teams.js';
 import { createTimeEntry } from '../factories/timeEntries.js';
 import { listMemberNotifications } from '../support/inbox.js';
@@ -26,9 +27,21 @@ async function createSickShift(date = '2027-01-13') {
 const createOtherBranchMember = async () =>
   createMember(team, { branchIds: [(await createBranch(team)).id] });
 
+const searchCover = async (shift, caller = team.manager) =>
+  (await caller.client.post('/cover/search', { shiftId: shift.id })).body;
+
+const listPublishedShifts = async (weekStart) =>
+  (await team.staff.client.get('/rotas', { branchId: team.branch.id, weekStart })).body.shifts;
+
+async function createPendingClaim() {
+  await enableSwapApproval(team);
+  const shift = await createOpenShift();
+  const { body: claim } = await team.staff.client.post('/swaps', { toShiftId: shift.id });
+  return { shift, claim };
+}
+
 describe('POST /cover/search', () => {
-  const listCandidates = async (shift, caller = team.manager) =>
-    (await caller.client.post('/cover/search', { shiftId: shift.id })).body.candidates;
+  const listCandidates = async (shift, caller) => (await searchCover(shift, caller)).candidates;
 
   it('ranks by warnings, then overtime, then hours under contract', async () => {
     await createContract(team, team.staff, { hoursPerWeek: 40 });
@@ -64,6 +77,44 @@ describe('POST /cover/search', () => {
     );
     expect(await listCandidates(shift)).not.toContainEqual(expect.objectContaining({ id }));
   });
+
+  it('requires the role that the absent assignee of an unlabelled shift provided', async () => {
+    await createCoverRule(team);
+    const { id: membershipId } = await createMember(team, { roleLabels: ['Counter', 'Pharmacist'] });
+    await createSicknessEpisode(team, { membershipId });
+
+    const search = await searchCover(await createPublishedShift(team, { membershipId }));
+
+    expect(search.shift.label).toBe('Pharmacist');
+  });
+
+  it('returns the id of a shift whose assignee reported sick after clocking in', async () => {
+    const shift = await createSickShift('2027-01-12');
+    await createTimeEntry(team, { shiftId: shift.id });
+
+    expect(await searchCover(shift)).toMatchObject({ shiftId: shift.id, shift: { startTime: '09:41' } });
+  });
+
+  it('returns a claim that awaits approval', async () => {
+    const { shift, claim } = await createPendingClaim();
+
+    expect(await searchCover(shift)).toMatchObject({
+      pendingClaim: { swapId: claim.id, memberName: 'Tom Hale' },
+      canOffer: false,
+    });
+  });
+
+  it.each([
+    [['rota.edit'], 'A shift over 4.5 h needs a 30 min break.'],
+    [['rota.edit', 'staff.view'], 'A shift over 4.5 h needs a 30 min break for under-18s.'],
+  ])('states the age group only to a holder of staff.view: %j', async (permissions, expectedReason) => {
+    await createMember(team, { dateOfBirth: '2010-06-01' });
+    const shift = await createOpenShift({ endTime: '14:00', breakMin: 0 });
+
+    const candidates = await listCandidates(shift, await createMember(team, { permissions }));
+
+    expect(candidates.at(-1).reason).toBe(expectedReason);
+  });
 });
 
 describe('POST /cover/assign', () => {
@@ -96,13 +147,41 @@ describe('POST /cover/assign', () => {
 
     await assignOwner({ shiftId: shift.id });
 
-    const { body } = await team.staff.client.get('/rotas', {
-      branchId: team.branch.id,
-      weekStart: '2027-01-11',
-    });
-    expect(body.shifts).toMatchObject([
+    expect(await listPublishedShifts('2027-01-11')).toMatchObject([
       { id: shift.id, membershipId: team.staff.id, startTime: '09:00', endTime: '09:41' },
       { membershipId: team.owner.id, startTime: '09:41', endTime: '17:00' },
+    ]);
+  });
+
+  it('moves the start of a shift in progress to the current time', async () => {
+    const shift = await createOpenShift({ date: '2027-01-12' });
+
+    await assignOwner({ shiftId: shift.id });
+
+    expect(await listPublishedShifts('2027-01-11')).toMatchObject([
+      { id: shift.id, startTime: '09:41', endTime: '17:00', breakMin: 30 },
+    ]);
+  });
+
+  it("moves the remainder of Sunday's night shift to the next week after midnight", async () => {
+    const shift = await createOpenShift({ date: '2027-01-17', startTime: '22:00', endTime: '07:00' });
+    server.setCurrentTime('2027-01-18T04:00:00Z');
+
+    await assignOwner({ shiftId: shift.id });
+
+    expect(await listPublishedShifts('2027-01-18')).toMatchObject([
+      { id: shift.id, date: '2027-01-18', startTime: '04:00', breakMin: 0 },
+    ]);
+  });
+
+  it("cancels another member's pending claim and notifies them", async () => {
+    const { shift, claim } = await createPendingClaim();
+
+    await assignOwner({ shiftId: shift.id });
+
+    expect((await team.staff.client.get(`/swaps/${claim.id}`)).body.status).toBe('cancelled');
+    expect(await listMemberNotifications(server, team.staff)).toMatchObject([
+      { title: 'A claim has been cancelled' },
     ]);
   });
 
@@ -164,6 +243,14 @@ describe('POST /cover/offer', () => {
     await recipient.client.post('/swaps', { toShiftId: shift.id });
 
     expect(await listAssigneeIds(server, shift.id)).toEqual([recipient.id, recipient.id]);
+  });
+
+  it('notifies a recipient once when the request is repeated', async () => {
+    const shift = await createOpenShift();
+    await offerShift(shift);
+
+    expect((await offerShift(shift)).status).toBe(200);
+    expect(await listMemberNotifications(server, team.staff)).toHaveLength(1);
   });
 
   it('returns 409 for a shift that has started', async () => {

@@ -133,8 +133,8 @@ describe('listGapActions', () => {
 });
 
 describe('GET /branches/:id/gaps', () => {
-  const getGaps = async () =>
-    (await team.manager.client.get(`/branches/${team.branch.id}/gaps`, { date: '2027-01-13' })).body;
+  const getGaps = async (date = '2027-01-13') =>
+    (await team.manager.client.get(`/branches/${team.branch.id}/gaps`, { date })).body;
 
   it('limits the suggested shift of a whole-day shortfall to 12 h', async () => {
     await createCoverRule(team, { startTime: '08:00', endTime: '08:00' });
@@ -142,6 +142,12 @@ describe('GET /branches/:id/gaps', () => {
     expect(await getGaps()).toMatchObject([
       { shiftId: null, shift: { startTime: '08:00', endTime: '20:00', breakMin: 30, label: 'Pharmacist' } },
     ]);
+  });
+
+  it('starts the suggested shift of a shortfall in progress at the current time', async () => {
+    await createCoverRule(team, { weekdays: [2], startTime: '00:00', endTime: '00:00' });
+
+    expect(await getGaps('2027-01-12')).toMatchObject([{ shift: { startTime: '09:41', endTime: '21:41' } }]);
   });
 
   it("suggests the day's usual times for a head-count gap", async () => {

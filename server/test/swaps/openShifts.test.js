@@ -53,6 +53,13 @@ describe('claiming an open shift', () => {
     expect(response.body.status).toBe('awaiting_manager');
   });
 
+  it('reports that the member has the shift when their claim is repeated', async () => {
+    const shift = await createOpenShift();
+    await claimShift(team.staff, shift);
+
+    expect((await claimShift(team.staff, shift)).body.message).toBe('That shift is already yours.');
+  });
+
   it('returns 403 for a shift of another branch', async () => {
     const shift = await createOpenShift({ branchId: (await createBranch(team)).id });
 

@@ -46,6 +46,13 @@ describe('GET /shifts/:id/swap-options', () => {
     });
   });
 
+  it('omits a colleague who is unavailable during the offered shift', async () => {
+    const { fromShift, colleague } = await createExchangeShifts(team);
+    await createUnavailablePeriod(team, { membershipId: colleague.id });
+
+    expect((await getOptions(fromShift)).exchanges).toEqual([]);
+  });
+
   it('sorts a colleague without the role last', async () => {
     const colleague = await createMember(team, { roleLabels: ['Counter'] });
     const shift = await createPublishedShift(team, { label: 'Pharmacist' });

@@ -1,5 +1,6 @@
 import { addDays, getWeekStart } from '../../lib/dates.js';
 import { formatDate, formatTimeRange, getFirstName } from '../../lib/formatting.js';
+import { canViewMemberRecords } from '../../lib/permissions.js';
 import { isShiftDuringAbsence } from '../absences/absenceRules.js';
 import { getWeeklyThresholdMinutes } from '../contracts/contractTerms.js';
 import { doRangesOverlap } from '../shifts/shiftTimes.js';
@@ -67,6 +68,11 @@ function calculateWeekHours({ organisation, contractVersions }, shift, otherShif
   );
 }
 
+function getVisibleLimits(actor, member, date) {
+  const limits = getWorkingTimeLimits(member.dateOfBirth, date);
+  return actor && canViewMemberRecords(actor, 'staff.view', member) ? limits : { ...limits, qualifier: '' };
+}
+
 /**
  * Decides whether the member of `schedule` can work `shift` (`blocker` is null), and with which warnings.
  *
@@ -76,13 +82,16 @@ function calculateWeekHours({ organisation, contractVersions }, shift, otherShif
  * @param {string} [options.draftRotaWeekId] The rota week whose working copy is being edited. Its published
  *   copy is ignored; every other rota week counts with both copies.
  * @param {string} [options.releasedShiftId] A shift that the member gives up in exchange.
- * @param {string} [options.name] What the warnings call the member, such as `you`. Default: their first name.
+ * @param {object} [options.actor] The reader of the warnings. They state the member's age group only when
+ *   `actor` can view the member's profile.
  */
 export function assessAssignment(schedule, shift, options = {}) {
-  const name = options.name ?? getFirstName(schedule.member.name);
+  const { member } = schedule;
+  const { actor } = options;
+  const name = actor?.membershipId === member.id ? 'you' : getFirstName(member.name);
   const otherShifts = removeDuplicateCopies(listOtherShifts(schedule, shift, options));
   const hours = calculateWeekHours(schedule, shift, otherShifts);
-  const limits = getWorkingTimeLimits(schedule.member.dateOfBirth, shift.date);
+  const limits = getVisibleLimits(actor, member, shift.date);
   const assignment = { schedule, shift, otherShifts, hours, limits, name };
   return {
     blocker: findAssignmentBlocker(schedule, shift, options),

@@ -29,6 +29,7 @@ export function listUnavailableWindows(periods, fromDate, toDate) {
 
 /** Returns the first window of `periods` that overlaps `shift`, including one from the previous night. */
 export function findOverlappingWindow(periods, shift) {
+  if (periods.length === 0) return undefined;
   return listUnavailableWindows(periods, addDays(shift.date, -1), getShiftEndDate(shift)).find((window) =>
     doRangesOverlap(toLocalRange(window), toLocalRange(shift)),
   );

@@ -1,3 +1,4 @@
+import { addDays, getWeekStart } from '../../lib/dates.js';
 import { formatHours } from '../../lib/formatting.js';
 import { assessAssignment } from '../assignments/assessAssignment.js';
 import { isOvertimeWarning } from '../assignments/warnings/overtime.js';
@@ -5,12 +6,11 @@ import { isRoleWarning } from '../assignments/warnings/roleLabel.js';
 import { findContractOn } from '../contracts/contractTerms.js';
 import { calculateShiftMinutes } from '../shifts/shiftTimes.js';
 
-function assessCandidate(schedule, shift) {
-  const { blocker, warnings, plannedMinutes, overtimeMinutes } = assessAssignment(schedule, shift);
+function assessCandidate(actor, schedule, shift) {
+  const { blocker, warnings, plannedMinutes, overtimeMinutes } = assessAssignment(schedule, shift, { actor });
   const shiftMinutes = calculateShiftMinutes(shift);
-  const contractMinutes = Math.round(
-    (findContractOn(schedule.contractVersions, shift.date)?.hoursPerWeek ?? 0) * 60,
-  );
+  const contract = findContractOn(schedule.contractVersions, addDays(getWeekStart(shift.date), 6));
+  const contractMinutes = Math.round((contract?.hoursPerWeek ?? 0) * 60);
   return {
     member: schedule.member,
     // Someone who lacks the role would leave the shortfall in place.
@@ -40,9 +40,9 @@ function formatReason({ warnings, addedOvertimeMinutes, minutesUnderContract, is
 }
 
 /** Lists the members of `schedules` who can cover `shift`: fewest warnings first, then least overtime, then most hours under contract. */
-export function rankCandidates(schedules, shift) {
+export function rankCandidates(actor, schedules, shift) {
   return schedules
-    .map((schedule) => assessCandidate(schedule, shift))
+    .map((schedule) => assessCandidate(actor, schedule, shift))
     .filter((candidate) => candidate.canCover)
     .sort(compareCandidates)
     .map((candidate) => ({

@@ -98,7 +98,12 @@ export const coverSearchSchema = z
     assigneeName: z.string().nullable(),
     status: z.enum(['needed', 'covered', 'ended']),
     candidates: z.array(candidateSchema),
+    hasStarted: z.boolean(),
+    pendingClaim: z
+      .object({ swapId: idSchema, memberName: z.string() })
+      .nullable()
+      .meta({ description: "A claim that awaits a manager's approval." }),
     canOffer: z.boolean(),
-    recipientCount: z.int().meta({ description: 'The candidates whom an offer reaches.' }),
+    recipientCount: z.int().meta({ description: 'The candidates whom an offer would notify.' }),
   })
   .meta({ id: 'CoverSearch' });

@@ -1,71 +1,24 @@
-import { createValidationError } from '../../lib/errors.js';
-import { toLocalDateTime } from '../../lib/timeZones.js';
-import { listAbsences } from '../absences/absenceLookup.js';
 import { listBranchMemberIds } from '../assignments/branchMembers.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { listBranches } from '../branches/branchLookup.js';
-import { listMembersByIds } from '../members/memberLookup.js';
-import { isCoveringShift } from '../rota/coverage.js';
 import { getEditableBranch } from '../rota/rotaWeekLookup.js';
-import { getWorkingShift } from '../shifts/shiftLookup.js';
-import { findLengthErrors, getShiftEndDate, resolveShiftInstants } from '../shifts/shiftTimes.js';
+import { listActiveSwaps } from '../swaps/swapLookup.js';
 import { isSwappable } from '../swaps/swapRules.js';
 import { rankCandidates } from './candidates.js';
 import { loadBranchCovers } from './coverLookup.js';
+import { resolveCoverTarget } from './coverTarget.js';
 import { listGaps } from './gaps.js';
 import { listOfferRecipientIds } from './shiftOffers.js';
-
-function buildOpenShift(actor, values) {
-  const shift = {
-    ...values,
-    ...resolveShiftInstants(values, actor.organisation.timezone),
-    orgId: actor.orgId,
-    membershipId: null,
-  };
-  const lengthErrors = findLengthErrors(shift);
-  if (!lengthErrors) return shift;
-  const [[field, message]] = Object.entries(lengthErrors);
-  throw createValidationError({ [`newShift.${field}`]: message });
-}
-
-export async function getCoverStatus(context, shift) {
-  const absences = await listAbsences(context, {
-    membershipIds: [shift.membershipId],
-    fromDate: shift.date,
-    toDate: getShiftEndDate(shift),
-  });
-  if (isCoveringShift(shift, absences)) return 'covered';
-  return shift.end > context.getCurrentTime() ? 'needed' : 'ended';
-}
-
-/** A shift with a time entry cannot be reassigned, so when its assignee goes home the rest of it becomes a new shift. */
-async function getShiftToCover(context, actor, shiftId) {
-  const shift = await getWorkingShift(context, actor, shiftId);
-  if (!shift.hasTimeEntry || (await getCoverStatus(context, shift)) !== 'needed') return shift;
-  const start = new Date(Math.max(shift.start, context.getCurrentTime()));
-  const { date, time: startTime } = toLocalDateTime(start, actor.organisation.timezone);
-  const { branchId, endTime, label } = shift;
-  return {
-    ...buildOpenShift(actor, { branchId, date, startTime, endTime, breakMin: 0, label }),
-    interruptedShift: shift,
-  };
-}
-
-/** Resolves a `CoverTarget` to its branch and its working shift. A new shift has no `id`. */
-export async function resolveCoverTarget(context, actor, { shiftId, newShift }) {
-  const shift = shiftId ? await getShiftToCover(context, actor, shiftId) : buildOpenShift(actor, newShift);
-  return { shift, branch: await getEditableBranch(context, actor, shift.branchId) };
-}
 
 /** Ranks the members of every branch that `actor` manages. */
 export async function listCandidates(context, actor, shift) {
   const membershipIds = await listBranchMemberIds(context, actor.orgId, actor.accessibleBranchIds);
   const schedules = await loadSchedules(context, actor.organisation, {
-    membershipIds,
+    membershipIds: membershipIds.filter((id) => id !== shift.membershipId),
     fromDate: shift.date,
     toDate: shift.date,
   });
-  return rankCandidates([...schedules.values()], shift);
+  return rankCandidates(actor, [...schedules.values()], shift);
 }
 
 /** Staff without an account cannot claim a shift, and the sender needs no offer. */
@@ -75,19 +28,25 @@ function describeShiftValues({ branchId, date, startTime, endTime, breakMin, lab
   return { branchId, date, startTime, endTime, breakMin, label };
 }
 
+/** Returns the claim of an open shift that awaits a manager's approval, or null. */
+async function findPendingClaim(context, actor, shiftId) {
+  const swaps = await listActiveSwaps(context, actor.orgId);
+  const claim = swaps.find((swap) => swap.toShiftId === shiftId && swap.toMembershipId === null);
+  return claim ? { swapId: claim.id, memberName: claim.fromMemberName } : null;
+}
+
 export async function searchCover(context, actor, target) {
-  const { shift, branch } = await resolveCoverTarget(context, actor, target);
-  const status = await getCoverStatus(context, shift);
+  const { shift, branch, status, assignee } = await resolveCoverTarget(context, actor, target);
   const candidates = status === 'needed' ? await listCandidates(context, actor, shift) : [];
-  const offeredIds =
-    shift.id && shift.membershipId === null ? await listOfferRecipientIds(context, shift.id) : [];
-  const [assignee] = await listMembersByIds(context, actor.orgId, [
-    (shift.interruptedShift ?? shift).membershipId,
-  ]);
+  const offeredIds = shift.id ? await listOfferRecipientIds(context, shift.id) : [];
+  const pendingClaim = shift.id ? await findPendingClaim(context, actor, shift.id) : null;
+  const hasStarted = !isSwappable(shift, context.getCurrentTime());
   const branches = await listBranches(context, actor.orgId);
   const findOtherBranchName = ({ branchIds }) =>
     branchIds.includes(branch.id) ? null : branches.find(({ id }) => branchIds.includes(id)).name;
-  const recipients = candidates.filter(({ member }) => canReceiveOffer(actor, member));
+  const recipients = candidates.filter(
+    ({ member }) => canReceiveOffer(actor, member) && !offeredIds.includes(member.id),
+  );
 
   return {
     shiftId: shift.id ?? null,
@@ -103,9 +62,9 @@ export async function searchCover(context, actor, target) {
       hasWarning,
       isOffered: offeredIds.includes(member.id),
     })),
-    canOffer:
-      isSwappable(shift, context.getCurrentTime()) &&
-      recipients.some(({ member }) => !offeredIds.includes(member.id)),
+    hasStarted,
+    pendingClaim,
+    canOffer: !hasStarted && !pendingClaim && recipients.length > 0,
     recipientCount: recipients.length,
   };
 }
@@ -123,6 +82,6 @@ export async function listDayGaps(context, actor, branchId, date) {
       id,
       title,
       shiftId: shift.id ?? null,
-      shift: describeShiftValues({ branchId, date, ...shift }),
+      shift: describeShiftValues({ ...shift, branchId }),
     }));
 }

@@ -1,9 +1,10 @@
 import { groupBy } from '../../lib/collections.js';
 import { getWeekday, listDates } from '../../lib/dates.js';
 import { formatTimeRange } from '../../lib/formatting.js';
-import { addMinutes, countMinutesBetween, toInstant, toLocalDateTime } from '../../lib/timeZones.js';
+import { addMinutes, countMinutesBetween, toLocalDateTime } from '../../lib/timeZones.js';
 import { calculateCoverage } from '../rota/coverage.js';
-import { doRangesOverlap, getShiftEndDate } from '../shifts/shiftTimes.js';
+import { doRangesOverlap, resolveShiftInstants } from '../shifts/shiftTimes.js';
+import { trimElapsedTime } from './elapsedTime.js';
 import { formatShortfall, listRemainingShortfalls, listShortfalls, providesRole } from './shortfalls.js';
 
 /**
@@ -45,7 +46,12 @@ function listShiftGaps({ fromDate, toDate }, unfilledShifts, shortfalls) {
     }));
 }
 
-function suggestShortfallShift({ date, start, end, startTime, label }, timezone) {
+function suggestShortfallShift(shortfall, currentTime, timezone) {
+  const { date, start, end, startTime, label } = trimElapsedTime(
+    { ...shortfall, breakMin: 0 },
+    currentTime,
+    timezone,
+  );
   const minutes = Math.min(countMinutesBetween(start, end), MAX_SUGGESTED_MINUTES);
   const endTime = toLocalDateTime(addMinutes(start, minutes), timezone).time;
   return {
@@ -58,7 +64,7 @@ function suggestShortfallShift({ date, start, end, startTime, label }, timezone)
 }
 
 /** Lists the shortfalls that would remain with every unfilled shift filled. */
-function listShortfallGaps({ timezone }, unfilledShifts, shortfalls) {
+function listShortfallGaps({ timezone }, unfilledShifts, shortfalls, currentTime) {
   return shortfalls.flatMap((shortfall) =>
     listRemainingShortfalls(shortfall, unfilledShifts, timezone).map((remainder) => ({
       id: `${remainder.ruleId}_${remainder.start.getTime()}`,
@@ -66,7 +72,7 @@ function listShortfallGaps({ timezone }, unfilledShifts, shortfalls) {
       date: shortfall.date,
       end: remainder.end,
       title: formatShortfall(remainder),
-      shift: suggestShortfallShift(remainder, timezone),
+      shift: suggestShortfallShift(remainder, currentTime, timezone),
     })),
   );
 }
@@ -80,20 +86,21 @@ function findMostFrequentTimes(shifts) {
 }
 
 /** Lists the days that would remain under `minCover` with every unfilled shift filled. */
-function listHeadCountGaps({ branch, shifts, absences, fromDate, toDate, timezone }) {
+function listHeadCountGaps({ branch, shifts, absences, fromDate, toDate, timezone }, currentTime) {
   const shiftsByDate = groupBy(shifts, (shift) => shift.date);
   return listDates(fromDate, toDate).flatMap((date) => {
     const dayShifts = shiftsByDate.get(date) ?? [];
     if (dayShifts.length >= (branch.minCover[getWeekday(date)] ?? 0)) return [];
     const coverage = calculateCoverage({ date, minCover: branch.minCover, shifts: dayShifts, absences });
-    const shift = { ...findMostFrequentTimes(dayShifts), label: '' };
+    const times = { ...findMostFrequentTimes(dayShifts), date };
+    const shift = { ...times, ...resolveShiftInstants(times, timezone), label: '' };
     return {
       id: `${branch.id}_${date}`,
       kind: 'headCount',
       date,
-      end: toInstant(getShiftEndDate({ ...shift, date }), shift.endTime, timezone),
+      end: shift.end,
       title: `${coverage.requiredCount - coverage.assignedCount} short`,
-      shift,
+      shift: trimElapsedTime(shift, currentTime, timezone),
       coverage,
     };
   });
@@ -110,7 +117,7 @@ export function listGaps(cover, currentTime) {
   const shortfalls = listShortfalls(cover);
   return [
     ...listShiftGaps(cover, unfilledShifts, shortfalls),
-    ...listShortfallGaps(cover, unfilledShifts, shortfalls),
-    ...listHeadCountGaps(cover),
+    ...listShortfallGaps(cover, unfilledShifts, shortfalls, currentTime),
+    ...listHeadCountGaps(cover, currentTime),
   ].filter((gap) => gap.end > currentTime);
 }

@@ -5,6 +5,7 @@ import { assessAssignment, findAssignmentBlocker } from '../assignments/assessAs
 import { canWorkLabel } from '../assignments/roleLabels.js';
 import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { isRoleWarning } from '../assignments/warnings/roleLabel.js';
+import { findOverlappingWindow } from '../availability/unavailableWindows.js';
 import { listReassignmentShortfalls } from '../cover/shortfallService.js';
 import { isSwapManager, listParticipantIds, listReassignments, listSwapShifts } from './swapRules.js';
 
@@ -46,6 +47,13 @@ export function assessSwap(swap, schedules) {
   };
 }
 
+/** Whether a participant would gain a shift at a time that they marked as unavailable. */
+export function hasUnavailableParticipant(swap, schedules) {
+  return listGainedShifts(swap).some(({ shift, membershipId }) =>
+    findOverlappingWindow(schedules.get(membershipId).unavailablePeriods, shift),
+  );
+}
+
 /** Throws 409 unless each participant can work the shift that they gain. A colleague is not told the reason. */
 export function requireWorkableSwap(actor, swap, schedules) {
   const { blockedAssessment } = assessSwap(swap, schedules);
@@ -79,10 +87,7 @@ function listMemberWarnings(actor, swap, schedules) {
       ...schedule,
       shifts: schedule.shifts.filter(({ isPublishedCopy }) => isPublishedCopy),
     };
-    const { warnings } = assessAssignment(publishedSchedule, shift, {
-      releasedShiftId,
-      name: isOwn ? 'you' : undefined,
-    });
+    const { warnings } = assessAssignment(publishedSchedule, shift, { releasedShiftId, actor });
     const visibleWarnings = isOwn || isSwapManager(actor, swap) ? warnings : warnings.filter(isRoleWarning);
     return visibleWarnings.map(({ message }) => message);
   });

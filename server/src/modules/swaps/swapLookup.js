@@ -25,7 +25,7 @@ const isShiftAsAgreed = (snapshot, shiftId, membershipId, currentTime) => sql`($
     and shift."start" > ${currentTime}))`;
 
 /** A swap is active while it is pending and each of its shifts is in the future with the agreed times and owner. */
-const isActiveAt = (currentTime) =>
+export const isActiveAt = (currentTime) =>
   and(
     hasPendingStatus,
     isShiftAsAgreed(fromShift, fromShiftId, fromMembershipId, currentTime),

@@ -1,4 +1,5 @@
 import { formatDate, formatTimeRange, getFirstName } from '../../lib/formatting.js';
+import { listParticipantIds } from './swapRules.js';
 
 const formatShift = (shift) => `${formatDate(shift.date)}, ${formatTimeRange(shift)}`;
 
@@ -71,8 +72,13 @@ export function buildClosedMessages(actor, swap, participantIds, status) {
   );
 }
 
-/** For a swap that a competing swap or a member's removal has cancelled. */
-export function buildVoidedMessages(swap, participantIds) {
+/** For a swap that a change to its shifts or a member's removal has cancelled. */
+export function buildVoidedMessages(swap) {
   const body = `The ${getSubject(swap)} for ${formatShift(swap.fromShift ?? swap.toShift)} can no longer go ahead.`;
-  return buildMessages(swap, participantIds, `A ${getSubject(swap)} has been cancelled`, () => body);
+  return buildMessages(
+    swap,
+    listParticipantIds(swap),
+    `A ${getSubject(swap)} has been cancelled`,
+    () => body,
+  );
 }

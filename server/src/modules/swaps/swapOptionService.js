@@ -1,6 +1,6 @@
 import { addDays } from '../../lib/dates.js';
 import { listBranchMemberIds } from '../assignments/branchMembers.js';
-import { assessSwap, loadShiftSchedules } from './swapAssessment.js';
+import { assessSwap, hasUnavailableParticipant, loadShiftSchedules } from './swapAssessment.js';
 import { listActiveSwaps } from './swapLookup.js';
 import { requireOwnShift, requireSwappableShifts } from './swapProposal.js';
 import { describeSwapShift } from './swapResponses.js';
@@ -43,7 +43,7 @@ export async function getSwapOptions(context, actor, shiftId) {
   function buildOption(toMembershipId, toShift) {
     const swap = { fromMembershipId: actor.membershipId, fromShift, toMembershipId, toShift };
     const { blockedAssessment, isRoleMismatch } = assessSwap(swap, schedules);
-    if (blockedAssessment) return [];
+    if (blockedAssessment || hasUnavailableParticipant(swap, schedules)) return [];
     return {
       toMember: toMembershipId && { id: toMembershipId, name: schedules.get(toMembershipId).member.name },
       toShift: toShift && describeSwapShift(toShift),

@@ -38,7 +38,10 @@ async function requireEligibleColleague(context, actor, { toMembershipId, fromSh
 }
 
 function requireAvailableShift(actor, { toShift, toMembershipId }) {
-  // Checked first, because a claim deletes the offers that gave members of other branches access.
+  // A claim that timed out can have been committed before it is sent again.
+  if (toShift.membershipId === actor.membershipId)
+    throw createConflictError('shift_already_owned', 'That shift is already yours.');
+  // Checked before the branch, because a claim deletes the offers that gave members of other branches access.
   if (toShift.membershipId !== toMembershipId)
     throw createConflictError('shift_taken', 'Someone else has that shift now.');
   if (!canTakeShift(actor, toShift)) throw createForbiddenError("That isn't one of your branches.");
@@ -58,8 +61,8 @@ async function requireNoEarlierRequest(context, actor, swap) {
 export async function resolveProposal(context, actor, terms) {
   const swap = await attachCurrentShifts(context, actor, { ...terms, fromMembershipId: actor.membershipId });
   const shifts = listSwapShifts(swap);
-  if (swap.fromShift) requireOwnShift(actor, swap.fromShift);
   if (swap.toShift) requireAvailableShift(actor, swap);
+  if (swap.fromShift) requireOwnShift(actor, swap.fromShift);
   if (swap.toMembershipId) await requireEligibleColleague(context, actor, swap);
   requireSwappableShifts(context, shifts);
   await requireNoEarlierRequest(context, actor, swap);

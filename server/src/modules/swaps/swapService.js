@@ -122,7 +122,7 @@ function runSwapAction(context, actor, swapId, { isPermitted, flag, applyAction 
 }
 
 async function closeSwap(tx, actor, swap, status) {
-  await setSwapStatus(tx, [swap], status);
+  await setSwapStatus(tx, swap, status);
   await notifyMembers(tx, buildClosedMessages(actor, swap, listOtherParticipantIds(actor, swap), status));
 }
 

@@ -31,7 +31,7 @@ export function CandidateList({ search, onTargetChange }) {
       ...toCoverTarget(search),
       membershipId: candidate.id,
     });
-    showToast(`${getFirstName(candidate.name)} is on the rota for ${formatTimeRange(shift)}`);
+    showToast(`${getFirstName(candidate.name)} is on the rota for ${formatTimeRange(savedSearch.shift)}`);
     onTargetChange(toCoverTarget(savedSearch));
   }
 
@@ -50,6 +50,7 @@ export function CandidateList({ search, onTargetChange }) {
           label="Assign"
           aria-label={`Assign ${candidate.name}`}
           isDisabled={assignMutation.isPending}
+          isLoading={assignMutation.isPending && assignMutation.variables.membershipId === candidate.id}
           onPress={() => assignCandidate(candidate).catch(showErrorToast)}
         />
       }

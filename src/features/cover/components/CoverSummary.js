@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { Banner, DateTile, EmptyState, ListRow, RowGroup, StatusLabel } from '../../../components';
 import { formatTimeRange } from '../../../lib/dateFormats';
@@ -9,15 +10,40 @@ const STATUS_LABELS = {
   ended: { label: 'Ended', tone: 'neutral' },
 };
 
-function describeProgress({ status, assigneeName, candidates }) {
-  if (status === 'ended') return { message: 'This shift is over, so it no longer needs cover.' };
-  if (candidates.some((candidate) => candidate.isOffered)) {
-    return { title: 'Offer sent.', message: "The first to claim it gets it, and we'll tell you who." };
+function ProgressBanner({ search }) {
+  const navigation = useNavigation();
+  const { status, assigneeName, candidates, hasStarted, pendingClaim } = search;
+  const awayTitle = assigneeName && `${getFirstName(assigneeName)} is away.`;
+
+  if (status === 'ended') return <Banner message="This shift is over, so it no longer needs cover." />;
+  if (hasStarted) {
+    return (
+      <Banner
+        title={awayTitle}
+        message="Cover is needed now, so it's too late to offer this. Ring round, then assign whoever can come in."
+      />
+    );
   }
-  return {
-    title: assigneeName && `${getFirstName(assigneeName)} is away.`,
-    message: 'Assigning or offering publishes this shift, and none of your other changes.',
-  };
+  if (pendingClaim) {
+    return (
+      <Banner
+        tone="warning"
+        title={`${getFirstName(pendingClaim.memberName)} has claimed it.`}
+        message="A manager needs to approve."
+        actionLabel="Review"
+        onActionPress={() => navigation.navigate('Swap', { id: pendingClaim.swapId })}
+      />
+    );
+  }
+  if (candidates.some((candidate) => candidate.isOffered)) {
+    return <Banner title="Offer sent." message="The first to claim it gets it, and we'll tell you who." />;
+  }
+  return (
+    <Banner
+      title={awayTitle}
+      message="Assigning or offering publishes this shift, and none of your other changes."
+    />
+  );
 }
 
 export function CoverSummary({ search }) {
@@ -40,7 +66,7 @@ export function CoverSummary({ search }) {
           message={`${search.assigneeName} is working this shift.`}
         />
       ) : (
-        <Banner {...describeProgress(search)} />
+        <ProgressBanner search={search} />
       )}
     </>
   );

@@ -3,26 +3,35 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../api/connectivity';
 import { EmptyState, useRefreshControl } from '../../../components';
 import { GUTTER } from '../../../theme';
-import { useShortfallsQuery } from '../hooks/coverQueries';
-import { listAxisTicks, listTimelineRows } from '../lib/timeline';
+import { useTimelineRows } from '../hooks/useTimelineRows';
+import { listAxisTicks } from '../lib/timeline';
 import { DayGaps } from './DayGaps';
 import { TimelineAxis, TimelineRow } from './TimelineRow';
 
 /** A timeline of one date of `rotaWeek`. A manager also sees the gaps, and who can cover them. */
 export function DayView({ rotaWeek, date, onShiftPress }) {
-  const { branchId, weekStart, canEdit } = rotaWeek;
+  const { branchId, canEdit } = rotaWeek;
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl();
-  const { data: shortfalls = [] } = useShortfallsQuery({ branchId, weekStart });
-  const rows = listTimelineRows(rotaWeek, shortfalls, date);
+  const rows = useTimelineRows(rotaWeek, date);
   const ticks = rows.length > 0 ? listAxisTicks(rows) : null;
+
+  function renderRow({ item: row }) {
+    // `onShiftPress` accepts only the shifts of `rotaWeek`.
+    const isPressable = rotaWeek.shifts.includes(row.shift);
+    return (
+      <TimelineRow
+        row={row}
+        ticks={ticks}
+        onPress={isPressable ? () => onShiftPress(row.shift) : undefined}
+      />
+    );
+  }
 
   return (
     <FlatList
       data={rows}
-      renderItem={({ item: row }) => (
-        <TimelineRow row={row} ticks={ticks} onPress={row.shift && (() => onShiftPress(row.shift))} />
-      )}
+      renderItem={renderRow}
       refreshControl={refreshControl}
       stickyHeaderIndices={ticks ? [0] : undefined}
       contentContainerStyle={styles.content}

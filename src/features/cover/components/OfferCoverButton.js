@@ -6,11 +6,11 @@ import { toCoverTarget } from '../lib/coverTarget';
 
 export function OfferCoverButton({ search, variant, onTargetChange }) {
   const offerMutation = useOfferCoverMutation();
-  const formatRecipients = ({ recipientCount }) => formatCount(recipientCount, 'person', 'people');
+  const recipientText = formatCount(search.recipientCount, 'person', 'people');
 
   async function offerShift() {
     const savedSearch = await offerMutation.mutateAsync(toCoverTarget(search));
-    showToast(`Offered to ${formatRecipients(savedSearch)}`);
+    showToast(`Offered to ${recipientText}`);
     onTargetChange(toCoverTarget(savedSearch));
   }
 
@@ -18,7 +18,7 @@ export function OfferCoverButton({ search, variant, onTargetChange }) {
     <Button
       variant={variant}
       icon={Send}
-      label={`Offer to ${formatRecipients(search)}`}
+      label={`Offer to ${recipientText}`}
       isLoading={offerMutation.isPending}
       onPress={() => offerShift().catch(showErrorToast)}
     />

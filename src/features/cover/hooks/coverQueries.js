@@ -30,7 +30,7 @@ export function useCoverSearchQuery(target) {
     queryKey: coverKeys.search(target),
     queryFn: () => searchCover(target),
     enabled: Boolean(target),
-    meta: { topics: [...GAP_TOPICS, 'availability'] },
+    meta: { topics: [...GAP_TOPICS, 'availability', 'swaps'] },
   });
 }
 

@@ -24,6 +24,12 @@ function listDayRanges(items, date) {
   });
 }
 
+/** `Tom`, or `Tom Hale` when another of `members` has the same first name. */
+function formatShortName(name, members) {
+  const firstName = getFirstName(name);
+  return members.filter((member) => getFirstName(member.name) === firstName).length > 1 ? name : firstName;
+}
+
 function buildShiftRow({ item: shift, ...range }, { members, canEdit }) {
   const memberName = members.find(({ id }) => id === shift.membershipId)?.name;
   const isDraft = shift.state === 'draft';
@@ -34,7 +40,7 @@ function buildShiftRow({ item: shift, ...range }, { members, canEdit }) {
     ...range,
     key: shift.id,
     shift,
-    title: memberName ? getFirstName(memberName) : 'Open',
+    title: memberName ? formatShortName(memberName, members) : 'Open',
     subtitle,
     text: formatTimeRange(shift),
     tone: memberName ? assignedTone : 'danger',
@@ -57,10 +63,12 @@ function buildShortfallRow({ item: shortfall, ...range }, index) {
   };
 }
 
-export function listTimelineRows(rotaWeek, shortfalls, date) {
+export function listTimelineRows(rotaWeeks, shortfalls, date) {
   return [
-    ...listDayRanges(rotaWeek.shifts, date)
-      .map((range) => buildShiftRow(range, rotaWeek))
+    ...rotaWeeks
+      .flatMap((rotaWeek) =>
+        listDayRanges(rotaWeek.shifts, date).map((range) => buildShiftRow(range, rotaWeek)),
+      )
       .sort(
         (first, second) => first.startMinute - second.startMinute || first.title.localeCompare(second.title),
       ),
