@@ -86,6 +86,14 @@ describe('decision', () => {
     });
   });
 
+  it('sets payDate to the approval date when the expense predates the previous period', async () => {
+    const expense = await createExpense(team, { date: '2026-11-30' });
+
+    const response = await team.manager.client.post(`/expenses/${expense.id}/approve`);
+
+    expect(response.body.payDate).toBe('2027-01-12');
+  });
+
   it('pays an expense approved after its period was locked once, even after an unlock', async () => {
     const expense = await createExpense(team, { date: '2026-12-18' });
     const { lockId } = await createPeriodLock(team, { startDate: '2026-12-01', endDate: '2026-12-31' });

@@ -30,6 +30,7 @@ describe('POST /files', () => {
   it.each([
     ['Zwolnienie Łukasza.pdf', 'Zwolnienie Łukasza.pdf'],
     ['../../Café: 50% #2?.PDF', 'Café 50 2.pdf'],
+    ['Fit%20note%20%C5%81ukasz.pdf', 'Fit note Łukasz.pdf'],
     ['***.pdf', 'File.pdf'],
     [`${'a'.repeat(300)}.pdf`, `${'a'.repeat(60)}.pdf`],
   ])('sanitises file name %#', async (uploadedName, expectedName) => {

@@ -29,7 +29,7 @@ export const expenses = pgTable(
     receiptFileId: defineFileIdColumn(),
     status: expenseStatusEnum().notNull().default('pending'),
     reason: text(),
-    // Selects the pay period that repays an approved expense: `date`, or the approval date if `date` was locked.
+    // Selects the pay period that repays an approved expense: `date`, or else the approval date.
     payDate: date(),
     createdAt: defineInstantColumn().notNull(),
     deciderId: defineMembershipIdColumn(),

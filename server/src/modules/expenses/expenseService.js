@@ -8,9 +8,10 @@ import { attachFile, deleteFile } from '../files/fileService.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { listPermissionHolderIds } from '../members/memberLookup.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
-import { isDateLocked } from '../payroll/periodLocks.js';
+import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
 import { getExpense, getExpenseRow } from './expenseLookup.js';
 import { buildDecisionMessage, buildSubmissionMessage } from './expenseMessages.js';
+import { getPayDate } from './payDate.js';
 
 const getToday = (context, actor) => toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
 
@@ -70,8 +71,11 @@ export function submitExpense(context, actor, values) {
 export function approveExpense(context, actor, expenseId) {
   return runTransaction(context, async (tx) => {
     const expense = await getDecidableExpense(tx, actor, expenseId);
-    // A locked period has been paid. The current period is never locked, because it has not ended.
-    const payDate = (await isDateLocked(tx, actor.orgId, expense.date)) ? getToday(tx, actor) : expense.date;
+    const payDate = getPayDate(expense.date, {
+      periodRule: actor.organisation.payPeriod,
+      locks: await listPeriodLocksForShare(tx, actor.orgId),
+      today: getToday(tx, actor),
+    });
     return recordDecision(tx, actor, expense, { status: 'approved', payDate });
   });
 }

@@ -17,9 +17,18 @@ export function canViewFile(actor, { kind, member, uploaderId }) {
   return kind ? VIEW_RULES_BY_KIND[kind](actor, member) : uploaderId === actor.membershipId;
 }
 
+/** React Native percent-encodes a file name. Other clients do not, and can send a literal `%`. */
+function decodeFileName(uploadedName) {
+  try {
+    return decodeURIComponent(uploadedName);
+  } catch {
+    return uploadedName;
+  }
+}
+
 /** Returns a name that is safe on any file system, with the `extension` of the detected content type. */
 export function buildFileName(uploadedName, extension) {
-  const stem = uploadedName
+  const stem = decodeFileName(uploadedName)
     .normalize()
     .replace(/\.[a-z]{2,4}$/i, '')
     .replace(/[^\p{L}\p{M}\p{N}()'_-]+/gu, ' ');
