@@ -1,3 +1,6 @@
 const { expo } = require('../app.json');
 
-module.exports = { ...expo, platforms: [...expo.platforms, 'web'], icon: '../assets/icon.png' };
+// Asset paths are relative to the project root, which here is dev/.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+
+module.exports = { ...config, platforms: [...config.platforms, 'web'] };

@@ -3,9 +3,13 @@ import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { showToast } from '../src/components';
 import { requestNotificationPermission } from '../src/services/notificationPermission';
+import { pushService } from '../src/services/pushService';
+
+// Shift reminders are real notifications on a phone, so the permission and their taps are real there too.
+const isPhone = Platform.OS !== 'web';
 
 /** @returns {import('../src/services/pushService').PushService} */
-function createFakePushService(apiUrl) {
+export function createFakePushService(apiUrl) {
   const pushToken = `fake-${Math.random().toString(36).slice(2)}`;
   const socket = io(`${apiUrl}/fake-push`, {
     transports: ['websocket'],
@@ -16,11 +20,10 @@ function createFakePushService(apiUrl) {
 
   return {
     platform: Platform.OS === 'android' ? 'android' : 'ios',
-    hasPermission: async () => true,
+    hasPermission: async () => !isPhone || pushService.hasPermission(),
 
     async register() {
-      // Shift reminders are real notifications on a phone, and depend on this prompt.
-      if (Platform.OS !== 'web') await requestNotificationPermission();
+      if (isPhone) await requestNotificationPermission();
       socket.connect();
       return pushToken;
     },
@@ -39,11 +42,11 @@ function createFakePushService(apiUrl) {
       }
 
       socket.on('message', presentMessage);
+      const unsubscribeFromDevice = isPhone ? pushService.onMessage(handler) : null;
       return () => {
+        unsubscribeFromDevice?.();
         socket.off('message', presentMessage);
       };
     },
   };
 }
-
-export const createDevPushServices = (apiUrl) => ({ push: createFakePushService(apiUrl) });

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { createBrowserServices } from './browser/browserServices';
-import { createDevPushServices } from './fakePush';
+import { createFakePushService } from './fakePush';
 
 const API_PORT = 4000;
 const isBrowser = Platform.OS === 'web';
@@ -21,7 +21,7 @@ function getApiUrl() {
 const apiUrl = getApiUrl();
 const services = {
   ...createDeviceServices(apiUrl),
-  ...createDevPushServices(apiUrl),
+  push: createFakePushService(apiUrl),
   ...(isBrowser && createBrowserServices()),
 };
 
