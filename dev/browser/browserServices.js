@@ -25,6 +25,8 @@ export function createBrowserServices() {
     exports: browserExports,
     reminders: browserReminders,
     DateTimePicker: BrowserDateTimePicker,
+    // react-native-web always reports true.
+    isScreenReaderEnabled: async () => false,
     openSettings: async () => showToast('On a phone this opens Settings.'),
     shareText: async (message) => showToast(`On a phone this shares: ${message}`),
   };

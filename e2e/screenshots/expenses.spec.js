@@ -1,5 +1,5 @@
 import { pickFile, RECEIPT_IMAGE } from '../support/filePicking.js';
-import { fillField, getText, openTab, pressButton, selectOption } from '../support/interactions.js';
+import { fillField, getControl, getText, openTab, pressButton } from '../support/interactions.js';
 import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 
 test('own expenses', async ({ demo, openDevice }) => {
@@ -41,7 +41,9 @@ test('expense form', async ({ demo, server, openDevice }) => {
   const pendingRoute = new Promise((resolve) => page.route(`${server.url}/files`, resolve, { times: 1 }));
   await pickFile(page, 'Take photo', RECEIPT_IMAGE);
   await fillField(page, 'Amount', '18.40');
-  await selectOption(page, 'Category', 'Travel');
+  await getControl(page, 'combobox', /^Category/).click();
+  await saveScreenshot(page, 'expenses-form-category');
+  await getText(page, 'Travel').click();
   await saveScreenshot(page, 'expenses-form-uploading');
   await (await pendingRoute).abort();
   await saveScreenshot(page, 'expenses-form-upload-failed');

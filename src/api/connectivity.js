@@ -1,6 +1,7 @@
 import {
   addEventListener as addNetworkListener,
   configure as configureNetInfo,
+  refresh as refreshNetworkState,
 } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
@@ -13,9 +14,12 @@ export function subscribeToDeviceState() {
   const removeNetworkListener = addNetworkListener(({ isConnected }) =>
     onlineManager.setOnline(isConnected !== false),
   );
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    const isActive = state === 'active';
+    // iOS sends no network events to an app in the background.
+    if (isActive) refreshNetworkState();
+    focusManager.setFocused(isActive);
+  });
 
   return () => {
     removeNetworkListener();

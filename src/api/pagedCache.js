@@ -16,11 +16,14 @@ export function prependPagedItem(queryClient, queryKey, newItem) {
   });
 }
 
+/** Applies `mapItem` to the items of every list whose key starts with `queryKey`. */
+export function updatePagedItems(queryClient, queryKey, mapItem) {
+  queryClient.setQueriesData({ queryKey }, (data) => mapPageItems(data, (items) => items.map(mapItem)));
+}
+
 /** Replaces the item in every list whose key starts with `queryKey`. */
 export function replacePagedItem(queryClient, queryKey, savedItem) {
-  queryClient.setQueriesData({ queryKey }, (data) =>
-    mapPageItems(data, (items) => items.map((item) => (item.id === savedItem.id ? savedItem : item))),
-  );
+  updatePagedItems(queryClient, queryKey, (item) => (item.id === savedItem.id ? savedItem : item));
 }
 
 /** Removes the item from every list whose key starts with `queryKey`. */

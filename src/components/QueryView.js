@@ -16,9 +16,9 @@ export function getQueryStatus({ data, error }) {
   return data === undefined ? 'loading' : 'ready';
 }
 
-function describeError(error) {
+function describeError(error, isOnline) {
   const message = getErrorMessage(error);
-  if (error.code === 'offline')
+  if (error.code === 'offline' || (!isOnline && error.isRetryable))
     return {
       icon: CloudOff,
       tone: 'info',
@@ -32,6 +32,7 @@ function describeError(error) {
 
 /** The loading or error state of a query that has nothing to show. */
 export function QueryFallback({ query, placeholder = <ListPlaceholder /> }) {
+  const isOnline = useIsOnline();
   if (getQueryStatus(query) === 'loading') {
     return (
       <View accessible aria-busy aria-label="Loading" style={styles.placeholder}>
@@ -40,7 +41,7 @@ export function QueryFallback({ query, placeholder = <ListPlaceholder /> }) {
     );
   }
   return (
-    <EmptyState {...describeError(query.error)}>
+    <EmptyState {...describeError(query.error, isOnline)}>
       <Button
         variant="secondary"
         label="Retry"

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { ProfileContext } from '../features/session';
 import { useTheme } from '../theme';
 import { buildLinkingOptions } from './linking';
@@ -10,6 +10,10 @@ import { SessionEffects } from './SessionEffects';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+// A link to another record reuses an open screen of the same name. The key discards that screen's state, so
+// that a form opened for one record cannot be submitted for the other.
+const renderScreenLayout = ({ route, children }) => <Fragment key={route.path}>{children}</Fragment>;
 
 function buildNavigationTheme({ scheme, colors }) {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -48,7 +52,7 @@ export function AppNavigator({ profile, opensLaunchLink, onReady }) {
               </Stack.Screen>
             )}
             {routes.stackRoutes.map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
+              <Stack.Screen key={name} name={name} component={component} layout={renderScreenLayout} />
             ))}
           </Stack.Navigator>
           {isReady && <SessionEffects stage={getStage(profile)} />}

@@ -6,9 +6,5 @@ const mapPathsByName = (routes) => Object.fromEntries(routes.map(({ name, path }
 export function buildLinkingOptions({ initialRouteName, tabRoutes, stackRoutes }) {
   const screens = mapPathsByName(stackRoutes);
   if (tabRoutes.length > 0) screens[TABS_ROUTE_NAME] = { screens: mapPathsByName(tabRoutes) };
-  return {
-    prefixes: [createURL('')],
-
-    config: { initialRouteName, screens },
-  };
+  return { prefixes: [createURL('')], config: { initialRouteName, screens } };
 }

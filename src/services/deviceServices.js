@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { exportService } from './exportService';
 import { fileService } from './fileService';
@@ -18,6 +18,7 @@ export function createDeviceServices(apiUrl) {
     files: fileService,
     exports: exportService,
     DateTimePicker: DeviceDateTimePicker,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     openSettings: () => Linking.openSettings(),
     shareText: (message) => Share.share({ message }),
   };

@@ -32,6 +32,7 @@ export function createFakeServices(tokens) {
     files: createFakeFileService(),
     exports: createFakeExportService(),
     DateTimePicker: FakeDateTimePicker,
+    isScreenReaderEnabled: async () => false,
     openSettings: jest.fn(),
     shareText: jest.fn(),
   };

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { getErrorMessage } from '../../api/ApiError';
+import { showErrorToast } from '../toasts';
 
 function showSubmitError(form, error) {
   const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
@@ -18,7 +19,8 @@ function showSubmitError(form, error) {
 
 /**
  * Returns the handler that validates a react-hook-form `form` and awaits `onSubmit(values)`. The server's
- * `fieldErrors` go to the fields of the same name; any other failure goes to `SubmitButton`.
+ * `fieldErrors` go to the fields of the same name; any other failure goes to `SubmitButton`, or to a toast
+ * when the form was closed during the request.
  */
 export function useFormSubmit(form, onSubmit) {
   // A second tap can arrive before the disabled button has rendered.
@@ -36,7 +38,8 @@ export function useFormSubmit(form, onSubmit) {
     try {
       await onSubmit(values);
     } catch (error) {
-      showSubmitError(form, error);
+      if (isMountedRef.current) showSubmitError(form, error);
+      else showErrorToast(error);
     }
   }
 

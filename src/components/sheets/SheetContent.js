@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { createStyleHook, GUTTER } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { SheetContext } from './SheetContext';
+import { SheetScrollView } from './SheetScrollView';
 
 const ESTIMATED_HEADER_HEIGHT = 56;
 const ESTIMATED_FOOTER_HEIGHT = 80;
@@ -40,11 +40,9 @@ export function SheetContent({ title, subtitle, footer, onClose, children }) {
           </View>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingTop: headerHeight, paddingBottom: footerHeight }]}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        <SheetScrollView headerHeight={headerHeight} footerHeight={footerHeight}>
+          {children}
+        </SheetScrollView>
         <View
           style={[styles.overlay, styles.footer, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -69,6 +67,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   header: { top: 0, flexDirection: 'row', alignItems: 'center', paddingBottom: 12 },
   titles: { flex: 1 },
-  content: { gap: 12, paddingHorizontal: GUTTER },
   footer: { bottom: 0, paddingTop: 12 },
 }));

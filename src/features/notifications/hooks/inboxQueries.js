@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { updatePagedItems } from '../../../api/pagedCache';
 import { PAGED_QUERY_OPTIONS } from '../../../api/pagination';
 import {
   fetchInboxPage,
@@ -24,11 +25,8 @@ export const useUnreadCountQuery = () =>
 
 /** The refetch after the mutation reverts this update when the request has failed. */
 function markCachedItemsRead(queryClient, isMatch) {
-  const markItem = (item) => (isMatch(item) ? { ...item, isRead: true } : item);
-  const markPage = (page) => ({ ...page, items: page.items.map(markItem) });
-  queryClient.setQueryData(
-    notificationKeys.inbox,
-    (inbox) => inbox && { ...inbox, pages: inbox.pages.map(markPage) },
+  updatePagedItems(queryClient, notificationKeys.inbox, (item) =>
+    isMatch(item) ? { ...item, isRead: true } : item,
   );
 }
 
