@@ -23,6 +23,15 @@ test('team sickness', async ({ demo, server, openDevice }) => {
   await pressButton(page, 'Record return');
   await saveScreenshot(page, 'sickness-return');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Change dates');
+  await saveScreenshot(page, 'sickness-dates');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit notes');
+  await saveScreenshot(page, 'sickness-notes');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Give back');
+  await saveScreenshot(page, 'sickness-give-back');
+  await page.reload();
   await pressButton(page, 'Add fit note');
   await saveScreenshot(page, 'sickness-fit-note');
 });

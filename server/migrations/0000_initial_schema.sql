@@ -429,6 +429,7 @@ CREATE TABLE "sickness_episodes" (
 	"end_date" date,
 	"notes" text DEFAULT '' NOT NULL,
 	"fit_note_file_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"fit_note_requested_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone,
 	CONSTRAINT "sickness_episodes_date_order" CHECK (end_date >= start_date),

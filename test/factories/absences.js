@@ -55,6 +55,7 @@ export function buildLeavePreview(overrides) {
   return {
     days: 1,
     dates: [{ date: '2027-01-20', chargedDays: 1, bankHoliday: null, isRostered: false }],
+    opensPreviousNightShift: false,
     balanceEffect: { message: 'Leaves 16.5 days.', isOverBalance: false },
     blocker: null,
     ...overrides,

@@ -12,6 +12,20 @@ beforeEach(async () => {
   team = await createTeam(server, { organisation: { leaveYearStartMonth: 4 } });
 });
 
+function updateOrganisation(overrides) {
+  const { name, timezone, holidayRegion, leaveYearStartMonth, currency } = {
+    ...team.organisation,
+    ...overrides,
+  };
+  return team.owner.client.put('/organisations/current', {
+    name,
+    timezone,
+    holidayRegion,
+    leaveYearStartMonth,
+    currency,
+  });
+}
+
 describe('GET /members/:id/leave-balance', () => {
   it('charges each date to its own leave year', async () => {
     await createContract(team, team.staff);
@@ -52,6 +66,14 @@ describe('GET /members/:id/leave-balance', () => {
 
     expect(await getBalance(team.staff)).toMatchObject({ approvedDays: 5, pendingDays: 2 });
   });
+
+  it('recounts undecided leave after a change of bank holiday region', async () => {
+    await createLeaveRequest(team, { startDate: '2027-03-22', endDate: '2027-03-26', status: 'pending' });
+
+    await updateOrganisation({ holidayRegion: 'none' });
+
+    expect((await getBalance(team.staff)).pendingDays).toBe(5);
+  });
 });
 
 describe('POST /members/:id/leave-adjustments', () => {
@@ -71,6 +93,22 @@ describe('POST /members/:id/leave-adjustments', () => {
     expect([response.body.remainingDays, (await getBalance(team.staff, '2027-04-01')).remainingDays]).toEqual(
       [13.6, 11.2],
     );
+  });
+
+  it('stays in the current leave year when the start month changes', async () => {
+    await createContract(team, team.staff);
+    await team.manager.client.post(`/members/${team.staff.id}/leave-adjustments`, {
+      date: '2026-04-01',
+      days: 3,
+      reason: 'Carry-over',
+    });
+
+    await updateOrganisation({ leaveYearStartMonth: 1 });
+
+    expect(await getBalance(team.staff)).toMatchObject({
+      leaveYear: { startDate: '2027-01-01' },
+      allowanceDays: 28,
+    });
   });
 
   it('suggests the part-year figure for a starter until it is applied', async () => {

@@ -43,10 +43,14 @@ describe('GET /leave/:id', () => {
   it('lists the absences of colleagues who share a branch', async () => {
     const otherBranchMember = await createMember(team, { branchIds: [(await createBranch(team)).id] });
     await createLeaveRequest(team, { membershipId: otherBranchMember.id, startDate: '2027-02-15' });
-    await createSicknessEpisode(team, { membershipId: team.manager.id, endDate: null });
+    await createSicknessEpisode(team, {
+      membershipId: team.manager.id,
+      startDate: '2027-02-08',
+      endDate: null,
+    });
 
     expect((await getImpact(team.owner)).colleagueAbsences).toMatchObject([
-      { name: 'Maya Patel', kind: 'sickness' },
+      { name: 'Maya Patel', kind: 'sickness', endDate: null },
     ]);
   });
 

@@ -114,6 +114,20 @@ describe('POST /leave/preview', () => {
     ]);
   });
 
+  it.each([
+    [false, true],
+    [true, false],
+  ])(
+    'with halfStart %s after a night shift sets opensPreviousNightShift to %s',
+    async (halfStart, expectedValue) => {
+      await createPublishedShift(team, { date: '2027-01-19', startTime: '22:00', endTime: '07:00' });
+
+      const preview = await getPreview({ startDate: '2027-01-20', endDate: '2027-01-21', halfStart });
+
+      expect(preview.opensPreviousNightShift).toBe(expectedValue);
+    },
+  );
+
   it('warns when the dates exceed the balance', async () => {
     const preview = await getPreview({ startDate: '2027-06-07', endDate: '2027-07-16' });
 

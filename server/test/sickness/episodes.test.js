@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { endOngoingSickness } from '../../src/modules/sickness/removal.js';
 import { listSicknessActions } from '../../src/modules/sickness/sicknessActions.js';
 import { createLeaveRequest, createSicknessEpisode } from '../factories/absences.js';
 import { createUploadedFile } from '../factories/files.js';
 import { createPublishedShift } from '../factories/shifts.js';
-import { createContract, createTeam } from '../factories/teams.js';
+import { createBranch, createContract, createMember, createTeam } from '../factories/teams.js';
 import { getBalance } from '../leave/leaveClient.js';
 import { getActor } from '../support/actors.js';
 import { listMemberNotifications } from '../support/inbox.js';
@@ -45,6 +46,26 @@ describe('POST /members/:id/sickness', () => {
     ]);
   });
 
+  it('notifies the rota editors of another branch where the member has a shift', async () => {
+    const { id: branchId } = await createBranch(team);
+    const editor = await createMember(team, { role: 'manager', branchIds: [branchId] });
+    await createPublishedShift(team, { branchId, date: '2027-01-12' });
+
+    await postReport();
+
+    expect(await listMemberNotifications(server, editor)).toMatchObject([
+      { title: 'Tom Hale is away', path: `/rota?branchId=${branchId}&date=2027-01-12` },
+    ]);
+  });
+
+  it('shows an episode with no end date in the calendar for only the next 14 days', async () => {
+    await postReport('2027-01-12', null);
+
+    const { body: days } = await team.manager.client.get('/absences', { date: '2027-01-12' });
+
+    expect(days.findLast(({ absences }) => absences.length > 0).date).toBe('2027-01-26');
+  });
+
   it('keeps the shift assigned and marks it as uncovered', async () => {
     const shift = await createPublishedShift(team, { date: '2027-01-12' });
 
@@ -83,6 +104,12 @@ describe('POST /members/:id/sickness', () => {
     });
   });
 
+  it('extends an episode across a bank holiday that the member does not work', async () => {
+    const episode = await createSicknessEpisode(team, { startDate: '2026-12-31' });
+
+    expect((await postReport('2027-01-04')).body).toMatchObject({ id: episode.id, days: 2 });
+  });
+
   it.each([
     ['a working day', '2027-01-07', () => {}],
     ['a rostered shift', '2027-01-08', () => createPublishedShift(team, { date: '2027-01-09' })],
@@ -97,6 +124,22 @@ describe('POST /members/:id/sickness', () => {
     const response = await postReport('2017-01-12', null);
 
     expect(response.body.fieldErrors).toEqual({ startDate: 'Choose a first day in the last 400 days.' });
+  });
+});
+
+describe('PUT /sickness/:id/dates', () => {
+  it.each([
+    ['staff', 400],
+    ['manager', 200],
+  ])('for a postponement of a past start date by team.%s returns %i', async (memberKey, expectedStatus) => {
+    const episode = await createSicknessEpisode(team, { startDate: '2027-01-04', endDate: null });
+
+    const response = await team[memberKey].client.put(`/sickness/${episode.id}/dates`, {
+      startDate: '2027-01-12',
+      endDate: null,
+    });
+
+    expect(response.status).toBe(expectedStatus);
   });
 });
 
@@ -167,6 +210,16 @@ describe('fit notes', () => {
     expect(await getEpisode(episode)).toMatchObject({ isFitNoteDue: false, fitNotes: [{ id: file.id }] });
   });
 
+  it('notifies holders of staff.view when the member attaches one', async () => {
+    const episode = await createSicknessEpisode(team);
+
+    await addFitNote(episode);
+
+    expect(await listMemberNotifications(server, team.manager)).toMatchObject([
+      { title: 'Tom Hale added a document', path: `/sickness/${episode.id}` },
+    ]);
+  });
+
   it("returns 404 for deleting another episode's fit note", async () => {
     const file = await addFitNote(await createSicknessEpisode(team, { startDate: '2027-01-04' }));
     const episode = await createSicknessEpisode(team);
@@ -185,6 +238,16 @@ describe('DELETE /sickness/:id', () => {
     await team.manager.client.delete(`/sickness/${episode.id}`);
 
     expect((await team.staff.client.get(`/files/${file.id}`)).status).toBe(404);
+  });
+
+  it('notifies holders of staff.view when the member withdraws a report', async () => {
+    const episode = await createSicknessEpisode(team);
+
+    await team.staff.client.delete(`/sickness/${episode.id}`);
+
+    expect(await listMemberNotifications(server, team.manager)).toMatchObject([
+      { title: 'Tom Hale is no longer away' },
+    ]);
   });
 
   it.each([
@@ -219,6 +282,16 @@ describe('POST /sickness/:id/restore-leave', () => {
     await postRestore(episode);
 
     expect((await postRestore(episode)).body.code).toBe('no_leave_to_restore');
+  });
+});
+
+describe('endOngoingSickness', () => {
+  it('ends an episode with no end date on the date of removal', async () => {
+    const episode = await createSicknessEpisode(team, { startDate: '2027-01-04', endDate: null });
+
+    await endOngoingSickness(server.context, team.staff, '2027-01-12');
+
+    expect((await getEpisode(episode)).endDate).toBe('2027-01-12');
   });
 });
 

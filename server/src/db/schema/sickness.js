@@ -15,6 +15,7 @@ export const sicknessEpisodes = pgTable(
     endDate: date(),
     notes: text().notNull().default(''),
     fitNoteFileIds: uuid().array().notNull().default([]),
+    fitNoteRequestedAt: defineInstantColumn(),
     createdAt: defineInstantColumn().notNull(),
     // When a manager confirmed the return to work, which is the day after `endDate`.
     closedAt: defineInstantColumn(),

@@ -1,6 +1,6 @@
 import { groupBy } from '../../lib/collections.js';
 import { addDays, addMonths, listDates } from '../../lib/dates.js';
-import { listBankHolidays } from '../bankHolidays/bankHolidays.js';
+import { findBankHolidayTitle } from '../bankHolidays/bankHolidays.js';
 import { resolveBranchIds } from '../branches/branchLookup.js';
 import { canViewLeave, describeAbsentDates, getAbsentPart, isAbsentOn } from './absenceRules.js';
 import { listAbsentMembers } from './branchAbsences.js';
@@ -8,14 +8,14 @@ import { listAbsentMembers } from './branchAbsences.js';
 function listMemberItems(actor, dates, { member, absences }) {
   const isPending = (absence) => absence.kind === 'pending';
   // `canListAbsence` leaves a viewer of leave nothing to mask.
-  const revealLeave = (item) =>
+  const unmaskLeave = (item) =>
     item.kind === 'away' && canViewLeave(actor, member) ? { ...item, kind: 'leave' } : item;
   const confirmedItems = describeAbsentDates(
     actor,
     dates,
     member,
     absences.filter((absence) => !isPending(absence)),
-  ).map(revealLeave);
+  ).map(unmaskLeave);
   const pendingItems = absences
     .filter(isPending)
     .flatMap((absence) =>
@@ -36,7 +36,6 @@ export async function getAbsenceCalendar(context, actor, { branchId, date: month
   const fromDate = `${monthDate.slice(0, 7)}-01`;
   const toDate = addDays(addMonths(fromDate, 1), -1);
   const dates = listDates(fromDate, toDate);
-  const bankHolidays = listBankHolidays(actor.organisation.holidayRegion, fromDate, toDate);
   const absentMembers = await listAbsentMembers(context, actor, { branchIds, fromDate, toDate });
   const itemsByDate = groupBy(
     absentMembers.flatMap((absentMember) => listMemberItems(actor, dates, absentMember)),
@@ -45,7 +44,7 @@ export async function getAbsenceCalendar(context, actor, { branchId, date: month
 
   return dates.map((date) => ({
     date,
-    bankHoliday: bankHolidays.find((holiday) => holiday.date === date)?.title ?? null,
+    bankHoliday: findBankHolidayTitle(actor.organisation.holidayRegion, date),
     absences: (itemsByDate.get(date) ?? []).map(({ membershipId, name, kind, part }) => ({
       membershipId,
       name,

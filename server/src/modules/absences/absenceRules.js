@@ -1,7 +1,10 @@
+import { addDays } from '../../lib/dates.js';
 import { createConflictError } from '../../lib/errors.js';
 import { getFirstName } from '../../lib/formatting.js';
 import { canViewMemberRecords } from '../../lib/permissions.js';
 import { doRangesOverlap, getShiftEndDate } from '../shifts/shiftTimes.js';
+
+const PROJECTED_DAY_COUNT = 14;
 
 /** The one rule for who sees sickness: the member, and holders of `staff.view` at one of their branches. */
 export const canViewSickness = (actor, member) => canViewMemberRecords(actor, 'staff.view', member);
@@ -24,6 +27,11 @@ export function canListAbsence(actor, member, absence) {
 export function requireActiveMember({ name, status }) {
   if (status !== 'active')
     throw createConflictError('member_inactive', `${getFirstName(name)} isn't on the team.`);
+}
+
+/** Returns `endDate`, or for an absence without one the last date that lists and calendars assume. */
+export function projectEndDate({ startDate, endDate }, today) {
+  return endDate ?? addDays(startDate > today ? startDate : today, PROJECTED_DAY_COUNT);
 }
 
 export const isAbsentOn = (absence, date) => absence.startDate <= date && (absence.endDate ?? date) >= date;

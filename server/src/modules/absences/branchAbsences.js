@@ -4,8 +4,9 @@ import { memberships } from '../../db/schema/memberships.js';
 import { sicknessEpisodes } from '../../db/schema/sickness.js';
 import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
+import { toLocalDate } from '../../lib/timeZones.js';
 import { ACTIVE_STATUSES } from '../leave/leaveStatuses.js';
-import { canListAbsence } from './absenceRules.js';
+import { canListAbsence, projectEndDate } from './absenceRules.js';
 
 function buildBranchQuery(db, table, columns, condition) {
   return db
@@ -57,11 +58,18 @@ const selectBranchAbsences = defineStatement('select_branch_absences', (db) => {
 
 /**
  * Lists by name the active members of `branchIds` who have absences in an inclusive range, with those of the
- * absences that pass `canListAbsence`. Undecided leave has the kind `pending`.
+ * absences that pass `canListAbsence`. Undecided leave has the kind `pending`. An `isOpenEnded` absence has a
+ * projected `endDate`, because one that filled every future month could only be sickness.
  */
 export async function listAbsentMembers(context, actor, { branchIds, fromDate, toDate }) {
   const rows = await selectBranchAbsences(context, { orgId: actor.orgId, branchIds, fromDate, toDate });
-  return [...groupBy(rows, (row) => row.membershipId)]
+  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const boundedRows = rows.map((row) => ({
+    ...row,
+    endDate: projectEndDate(row, today),
+    isOpenEnded: row.endDate === null,
+  }));
+  return [...groupBy(boundedRows, (row) => row.membershipId)]
     .map(([id, memberRows]) => {
       const member = { id, name: memberRows[0].name, branchIds: memberRows[0].branchIds };
       return { member, absences: memberRows.filter((absence) => canListAbsence(actor, member, absence)) };

@@ -1,4 +1,5 @@
 import { getWeekday } from '../../lib/dates.js';
+import { findBankHolidayTitle } from '../bankHolidays/bankHolidays.js';
 import { findContractOn } from '../contracts/contractTerms.js';
 
 const DEFAULT_WORKING_PATTERN = { workingWeekdays: [1, 2, 3, 4, 5], worksBankHolidays: false };
@@ -8,6 +9,11 @@ export function getWorkingPattern(contractVersions, date) {
   return findContractOn(contractVersions, date) ?? contractVersions[0] ?? DEFAULT_WORKING_PATTERN;
 }
 
-export function isWorkingWeekday(contractVersions, date) {
-  return getWorkingPattern(contractVersions, date).workingWeekdays.includes(getWeekday(date));
+/** Whether `date` counts as a day of leave or sickness for a member with `contractVersions`. */
+export function isWorkingDate(contractVersions, holidayRegion, date) {
+  const { workingWeekdays, worksBankHolidays } = getWorkingPattern(contractVersions, date);
+  return (
+    workingWeekdays.includes(getWeekday(date)) &&
+    (worksBankHolidays || !findBankHolidayTitle(holidayRegion, date))
+  );
 }

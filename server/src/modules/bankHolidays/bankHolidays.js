@@ -17,3 +17,6 @@ export const BANK_HOLIDAY_YEARS = { firstYear, lastYear };
 export function listBankHolidays(region, fromDate, toDate) {
   return holidaysByRegion.get(region).filter(({ date }) => date >= fromDate && date <= toDate);
 }
+
+/** Returns the title of the bank holiday on `date`, or null. */
+export const findBankHolidayTitle = (region, date) => regions[region]?.[date] ?? null;

@@ -20,7 +20,7 @@ import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { getMember } from '../members/memberLookup.js';
 import { loadBalances } from './balanceLookup.js';
 import { suggestPartYearAdjustment } from './balanceRules.js';
-import { formatLeaveYear, getLeaveYear, listLeaveYears } from './leaveYears.js';
+import { clampToLeaveYear, formatLeaveYear, getLeaveYear, listLeaveYears } from './leaveYears.js';
 
 const MAX_ADJUSTMENT_COUNT = 100;
 const SELECTABLE_PAST_MONTHS = 72;
@@ -62,7 +62,10 @@ async function describeBalance(context, actor, member, date) {
     canManage && balance.contractDays !== null
       ? suggestPartYearAdjustment(leaveYear, balance.contractDays, contractVersions[0].startDate)
       : null;
-  const { workingWeekdays, worksBankHolidays } = getWorkingPattern(contractVersions, leaveYear.endDate);
+  const { workingWeekdays, worksBankHolidays } = getWorkingPattern(
+    contractVersions,
+    clampToLeaveYear(leaveYear, today),
+  );
   return {
     ...balance,
     memberName: member.name,
@@ -126,15 +129,16 @@ export function adjustAllowance(context, actor, membershipId, values) {
       );
     }
 
-    await tx.db
-      .insert(leaveAdjustments)
-      .values({
-        ...values,
-        orgId: actor.orgId,
-        membershipId,
-        authorId: actor.membershipId,
-        createdAt: tx.getCurrentTime(),
-      });
+    const today = toLocalDate(tx.getCurrentTime(), actor.organisation.timezone);
+    await tx.db.insert(leaveAdjustments).values({
+      ...values,
+      // With today's date, an adjustment stays in the current year when `leaveYearStartMonth` is corrected.
+      date: clampToLeaveYear(leaveYear, today),
+      orgId: actor.orgId,
+      membershipId,
+      authorId: actor.membershipId,
+      createdAt: tx.getCurrentTime(),
+    });
     await notifyAbsentMember(tx, actor, member, {
       title: 'Your leave allowance has changed',
       body: `${formatCount(Math.abs(values.days), 'day')} ${values.days > 0 ? 'added' : 'taken off'} for ${formatLeaveYear(leaveYear)}.`,

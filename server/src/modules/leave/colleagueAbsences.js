@@ -18,15 +18,13 @@ export function listColleagueAbsences(absentMembers, member, range) {
   return absentMembers
     .filter((absentMember) => isColleague(absentMember.member))
     .flatMap(({ absences }) => absences)
-    .filter((absence) =>
-      doLeaveRangesOverlap({ ...absence, endDate: absence.endDate ?? range.endDate }, range),
-    )
-    .map(({ membershipId, name, kind, startDate, endDate }) => ({
+    .filter((absence) => doLeaveRangesOverlap(absence, range))
+    .map(({ membershipId, name, kind, startDate, endDate, isOpenEnded }) => ({
       membershipId,
       name,
       kind,
       startDate,
-      endDate,
+      endDate: isOpenEnded ? null : endDate,
     }));
 }
 

@@ -2,7 +2,7 @@
 import { runTransaction } from '../../db/transaction.js';
 import { createConflictError, createForbiddenError, createValidationError } from '../../lib/errors.js';
 import { requireDecisionPermission } from '../../lib/permissions.js';
-import { listManagerIds, notifyAbsentMember, sendAbsenceMessage } from '../absences/absenceNotifications.js';
+import { notifyAbsentMember, notifyManagers } from '../absences/absenceNotifications.js';
 import { sumCharges } from './leaveDays.js';
 import { lockLeaveRequest } from './leaveLookup.js';
 import { buildLeaveMessage, describeStatusConflict } from './leaveMessages.js';
@@ -30,10 +30,6 @@ function changeLeaveRequest(context, actor, requestId, applyChange) {
     const { member, request } = await lockLeaveRequest(tx, actor, requestId);
     return describeLeaveRequest(tx, actor, member, await applyChange(tx, member, request));
   });
-}
-
-async function notifyApprovers(tx, actor, member, message) {
-  await sendAbsenceMessage(tx, await listManagerIds(tx, actor, 'leave.approve', member), message);
 }
 
 async function proposeDates(tx, actor, member, request, { reason, ...range }) {
@@ -82,7 +78,7 @@ export function answerProposal(context, actor, requestId, { isAccepted }) {
     if (member.id !== actor.membershipId) throw createForbiddenError();
     requireStatus(request, ['proposed']);
     const title = `${member.name} ${isAccepted ? 'accepted' : 'rejected'} the new dates`;
-    await notifyApprovers(tx, actor, member, buildLeaveMessage(title, request));
+    await notifyManagers(tx, actor, 'leave.approve', member, buildLeaveMessage(title, request));
     return isAccepted
       ? approveLeave(tx, actor, member, request, request.deciderId)
       : updateLeaveRequest(tx, request, { status: 'declined' });
@@ -97,12 +93,8 @@ export function cancelLeave(context, actor, requestId) {
     }
 
     if (member.id === actor.membershipId) {
-      await notifyApprovers(
-        tx,
-        actor,
-        member,
-        buildLeaveMessage(`${member.name} cancelled their leave`, request),
-      );
+      const message = buildLeaveMessage(`${member.name} cancelled their leave`, request);
+      await notifyManagers(tx, actor, 'leave.approve', member, message);
     } else {
       await notifyAbsentMember(tx, actor, member, buildLeaveMessage('Leave cancelled', request));
     }

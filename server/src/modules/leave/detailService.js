@@ -1,11 +1,10 @@
 import { publishedShifts, shifts } from '../../db/schema/rota.js';
-import { addDays, listDates } from '../../lib/dates.js';
+import { listDates } from '../../lib/dates.js';
 import { hasBranchPermission } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
-import { isShiftDuringAbsence } from '../absences/absenceRules.js';
 import { listAbsentMembers } from '../absences/branchAbsences.js';
-import { describeMemberShift, listMemberShifts, listRosteredDates } from '../absences/memberShifts.js';
-import { listBankHolidays } from '../bankHolidays/bankHolidays.js';
+import { describeMemberShift, listRosteredDates, listShiftsToOpen } from '../absences/memberShifts.js';
+import { findBankHolidayTitle } from '../bankHolidays/bankHolidays.js';
 import { listNewShortfalls } from '../cover/shortfallService.js';
 import { listMembersByIds } from '../members/memberLookup.js';
 import { loadBalances } from './balanceLookup.js';
@@ -22,29 +21,17 @@ async function describeDates(context, actor, request) {
   const { startDate, endDate } = getCurrentRange(request);
   const charges = await listStoredCharges(context, [request.id]);
   const rosteredDates = await listRosteredDates(context, request.membershipId, startDate, endDate);
-  const bankHolidays = listBankHolidays(actor.organisation.holidayRegion, startDate, endDate);
   return listDates(startDate, endDate).map((date) => ({
     date,
     chargedDays: charges.find((charge) => charge.date === date)?.chargedDays ?? 0,
-    bankHoliday: bankHolidays.find((holiday) => holiday.date === date)?.title ?? null,
+    bankHoliday: findBankHolidayTitle(actor.organisation.holidayRegion, date),
     isRostered: rosteredDates.includes(date),
   }));
 }
 
-async function listOpenedShifts(context, table, request) {
-  const memberShifts = await listMemberShifts(
-    context,
-    table,
-    request.membershipId,
-    addDays(request.startDate, -1),
-    request.endDate,
-  );
-  return memberShifts.filter((shift) => !shift.hasTimeEntry && isShiftDuringAbsence(shift, request));
-}
-
 async function assessRotaImpact(context, actor, request) {
-  const publishedCopies = await listOpenedShifts(context, publishedShifts, request);
-  const workingCopies = await listOpenedShifts(context, shifts, request);
+  const publishedCopies = await listShiftsToOpen(context, publishedShifts, request);
+  const workingCopies = await listShiftsToOpen(context, shifts, request);
   const visibleDrafts = workingCopies.filter(
     ({ id, branchId }) =>
       hasBranchPermission(actor, 'rota.edit', [branchId]) &&

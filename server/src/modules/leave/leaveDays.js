@@ -1,8 +1,8 @@
 import { sumBy } from '../../lib/collections.js';
 import { listDates } from '../../lib/dates.js';
 import { getAbsentPart } from '../absences/absenceRules.js';
-import { getWorkingPattern, isWorkingWeekday } from '../absences/workingPattern.js';
-import { listBankHolidays } from '../bankHolidays/bankHolidays.js';
+import { isWorkingDate } from '../absences/workingPattern.js';
+import { findBankHolidayTitle } from '../bankHolidays/bankHolidays.js';
 
 /**
  * @typedef {object} LeaveRange
@@ -29,14 +29,11 @@ const getDayFraction = (range, date) => (getAbsentPart(range, date) === 'day' ? 
  * @returns {{ date: string, chargedDays: number, bankHoliday: string | null }[]}
  */
 export function calculateCharges(range, contractVersions, holidayRegion) {
-  const bankHolidays = listBankHolidays(holidayRegion, range.startDate, range.endDate);
-  return listDates(range.startDate, range.endDate).map((date) => {
-    const bankHoliday = bankHolidays.find((holiday) => holiday.date === date)?.title ?? null;
-    const isCounted =
-      isWorkingWeekday(contractVersions, date) &&
-      (!bankHoliday || getWorkingPattern(contractVersions, date).worksBankHolidays);
-    return { date, chargedDays: isCounted ? getDayFraction(range, date) : 0, bankHoliday };
-  });
+  return listDates(range.startDate, range.endDate).map((date) => ({
+    date,
+    chargedDays: isWorkingDate(contractVersions, holidayRegion, date) ? getDayFraction(range, date) : 0,
+    bankHoliday: findBankHolidayTitle(holidayRegion, date),
+  }));
 }
 
 /** Returns the part of `charges` that lies in `range`. No date is recounted against the current contract. */

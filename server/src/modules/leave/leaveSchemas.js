@@ -96,6 +96,9 @@ export const leavePreviewSchema = z
   .object({
     days: z.number(),
     dates: datesSchema,
+    opensPreviousNightShift: z
+      .boolean()
+      .meta({ description: 'A shift of the previous date runs into the leave.' }),
     balanceEffect: balanceEffectSchema,
     blocker: z.string().nullable().meta({ description: 'Why these dates would be refused.' }),
   })

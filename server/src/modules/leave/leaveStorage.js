@@ -67,12 +67,13 @@ export async function approveLeave(tx, actor, member, request, deciderId) {
     charges,
   );
 
+  // The recipients depend on the member's shifts, so this precedes opening them.
+  await notifyRotaEditors(tx, actor, member, range);
   await openMemberShifts(tx, member, {
     // A night shift from the previous date can run into the leave.
     fromDate: addDays(range.startDate, -1),
     isAffected: (shift) => isShiftDuringAbsence(shift, range),
   });
-  await notifyRotaEditors(tx, actor, member, range.startDate);
   broadcastToOrganisation(tx, actor.orgId, ['absences']);
   return approvedRequest;
 }

@@ -2,8 +2,8 @@ import { addDays, addMonths } from '../../lib/dates.js';
 
 /** Returns the inclusive date range of the leave year that contains `date`. */
 export function getLeaveYear({ leaveYearStartMonth }, date) {
-  const anniversary = `${date.slice(0, 4)}-${String(leaveYearStartMonth).padStart(2, '0')}-01`;
-  const startDate = anniversary <= date ? anniversary : addMonths(anniversary, -12);
+  const sameYearStart = `${date.slice(0, 4)}-${String(leaveYearStartMonth).padStart(2, '0')}-01`;
+  const startDate = sameYearStart <= date ? sameYearStart : addMonths(sameYearStart, -12);
   return { startDate, endDate: addDays(addMonths(startDate, 12), -1) };
 }
 
@@ -14,6 +14,12 @@ export function listLeaveYears(organisation, { startDate, endDate }) {
     leaveYears.push(getLeaveYear(organisation, addDays(leaveYears.at(-1).endDate, 1)));
   }
   return leaveYears;
+}
+
+/** Returns the date of a leave year that is nearest to `date`. */
+export function clampToLeaveYear({ startDate, endDate }, date) {
+  if (date < startDate) return startDate;
+  return date > endDate ? endDate : date;
 }
 
 /** `2027`, or `2026/27` for a leave year that does not start in January. */

@@ -2,13 +2,14 @@ import { and, eq, gte, inArray, lte, or } from 'drizzle-orm';
 import { lockMemberships } from '../../db/locks.js';
 import { isAfterCursor, selectPage } from '../../db/pagination.js';
 import { leaveRequests } from '../../db/schema/leave.js';
+import { publishedShifts } from '../../db/schema/rota.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createNotFoundError } from '../../lib/errors.js';
 import { requireDecisionPermission, requireViewPermission } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
-import { listManagerIds, notifyAbsentMember, sendAbsenceMessage } from '../absences/absenceNotifications.js';
+import { notifyAbsentMember, notifyManagers } from '../absences/absenceNotifications.js';
 import { requireActiveMember } from '../absences/absenceRules.js';
-import { listRosteredDates } from '../absences/memberShifts.js';
+import { listRosteredDates, listShiftsToOpen } from '../absences/memberShifts.js';
 import { getMember } from '../members/memberLookup.js';
 import { loadBalances } from './balanceLookup.js';
 import { projectBalance } from './balanceRules.js';
@@ -62,6 +63,7 @@ export async function previewLeave(context, actor, { membershipId, replacedReque
   const rangeError = await findRangeError(context, actor, member, range, replacedRequestId);
   const charges = await countRange(context, organisation, member.id, range);
   const rosteredDates = await listRosteredDates(context, member.id, range.startDate, range.endDate);
+  const shiftsToOpen = await listShiftsToOpen(context, publishedShifts, { ...range, membershipId });
   const balances = await loadBalances(
     context,
     listLeaveYears(organisation, range).map((leaveYear) => ({ membershipId, leaveYear })),
@@ -70,6 +72,7 @@ export async function previewLeave(context, actor, { membershipId, replacedReque
   return {
     days: sumCharges(charges),
     dates: charges.map((charge) => ({ ...charge, isRostered: rosteredDates.includes(charge.date) })),
+    opensPreviousNightShift: shiftsToOpen.some(({ date }) => date < range.startDate),
     balanceEffect: describeBalanceEffect(
       type,
       balances.map((balance) => projectBalance(balance, charges, replacedCharges)),
@@ -90,8 +93,8 @@ export function requestLeave(context, actor, values) {
   return runTransaction(context, async (tx) => {
     const member = await getMember(tx, actor, actor.membershipId);
     const request = await insertPendingRequest(tx, actor, member, values);
-    const approverIds = await listManagerIds(tx, actor, 'leave.approve', member);
-    await sendAbsenceMessage(tx, approverIds, buildLeaveMessage(`${member.name} asked for leave`, request));
+    const message = buildLeaveMessage(`${member.name} asked for leave`, request);
+    await notifyManagers(tx, actor, 'leave.approve', member, message);
     return describeLeaveRequest(tx, actor, member, request);
   });
 }

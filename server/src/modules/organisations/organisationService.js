@@ -6,6 +6,7 @@ import { timeEntries } from '../../db/schema/timeEntries.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createConflictError, createValidationError } from '../../lib/errors.js';
 import { activateMembership, insertUserMembership, lockUser } from '../account/userMemberships.js';
+import { recountOrganisationLeave } from '../leave/regionChange.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { PRESET_ROLES } from '../roles/presetRoles.js';
 import { listSupportedTimezones } from './supportedTimezones.js';
@@ -62,6 +63,11 @@ export async function getOrganisation(context, actor) {
 export async function updateOrganisation(context, actor, values) {
   await requireSupportedTimezone(context, values.timezone);
   return runTransaction(context, async (tx) => {
+    // Memberships are locked before the organisation row, as in every other transaction.
+    if (values.holidayRegion !== actor.organisation.holidayRegion) {
+      await recountOrganisationLeave(tx, { id: actor.orgId, ...values });
+    }
+
     const isOwnOrganisation = eq(organisations.id, actor.orgId);
     // `for update` waits for uncommitted shifts and entries, whose foreign keys hold a share lock on the row.
     const [organisation] = await tx.db.select().from(organisations).where(isOwnOrganisation).for('update');

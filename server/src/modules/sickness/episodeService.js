@@ -12,11 +12,11 @@ import {
 import { formatDate } from '../../lib/formatting.js';
 import { requireDecisionPermission } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
-import { notifyRotaEditors } from '../absences/absenceNotifications.js';
+import { notifyManagers, notifyRotaEditors } from '../absences/absenceNotifications.js';
 import { attachFile, deleteFile } from '../files/fileService.js';
 import { restoreLeaveDays } from '../leave/restoration.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
-import { getEpisode } from './episodeLookup.js';
+import { formatEpisodeDates, getEpisode } from './episodeLookup.js';
 import { notifyEpisodeViewers, updateEpisode } from './episodeStorage.js';
 import { describeEpisodeDetail } from './episodeViews.js';
 import { getAllowedActions, getEpisodeRange } from './sicknessRules.js';
@@ -41,10 +41,19 @@ function changeEpisode(context, actor, episodeId, applyChange) {
   });
 }
 
+function requireEditableDates({ episode, canChangeDates, canDelete }, startDate) {
+  if (!canChangeDates) throw createForbiddenError('This is closed. Ask a manager to change it.');
+  // A later `startDate` erases recorded days, so it needs the same right as a deletion.
+  if (startDate > episode.startDate && !canDelete) {
+    throw createValidationError({ startDate: 'Ask a manager to make the first day later.' });
+  }
+}
+
 /** Removing the end date of a closed episode reopens it. */
 export function setEpisodeDates(context, actor, episodeId, { startDate, endDate }) {
-  return changeEpisode(context, actor, episodeId, async (tx, { episode, member, canChangeDates }) => {
-    if (!canChangeDates) throw createForbiddenError('This is closed. Ask a manager to change it.');
+  return changeEpisode(context, actor, episodeId, async (tx, lockedEpisode) => {
+    requireEditableDates(lockedEpisode, startDate);
+    const { episode, member } = lockedEpisode;
     const updatedEpisode = await updateEpisode(tx, episode, {
       startDate,
       endDate,
@@ -52,7 +61,9 @@ export function setEpisodeDates(context, actor, episodeId, { startDate, endDate 
     });
     await notifyEpisodeViewers(tx, actor, member, updatedEpisode);
     const isExtended = episode.endDate !== null && (endDate === null || endDate > episode.endDate);
-    if (isExtended) await notifyRotaEditors(tx, actor, member, addDays(episode.endDate, 1));
+    if (isExtended) {
+      await notifyRotaEditors(tx, actor, member, { startDate: addDays(episode.endDate, 1), endDate });
+    }
     return updatedEpisode;
   });
 }
@@ -99,6 +110,13 @@ export function addFitNote(context, actor, episodeId, { fileId }) {
       );
     }
     await attachFile(tx, actor, fileId, { kind: 'fitNote', membershipId: member.id });
+    if (member.id === actor.membershipId) {
+      await notifyManagers(tx, actor, 'staff.view', member, {
+        title: `${member.name} added a document`,
+        body: `For their time away: ${formatEpisodeDates(episode)}.`,
+        path: `/sickness/${episode.id}`,
+      });
+    }
     return updateEpisode(tx, episode, { fitNoteFileIds: [...episode.fitNoteFileIds, fileId] });
   });
 }
@@ -116,10 +134,17 @@ export function deleteFitNote(context, actor, episodeId, fileId) {
 
 export function deleteEpisode(context, actor, episodeId) {
   return runTransaction(context, async (tx) => {
-    const { episode, canDelete } = await lockEpisode(tx, actor, episodeId);
+    const { episode, member, canDelete } = await lockEpisode(tx, actor, episodeId);
     if (!canDelete) throw createForbiddenError('Ask a manager to remove this.');
     await tx.db.delete(sicknessEpisodes).where(eq(sicknessEpisodes.id, episode.id));
     for (const fileId of episode.fitNoteFileIds) await deleteFile(tx, fileId);
+    if (member.id === actor.membershipId) {
+      await notifyManagers(tx, actor, 'staff.view', member, {
+        title: `${member.name} is no longer away`,
+        body: `They removed their record: ${formatEpisodeDates(episode)}.`,
+        path: '/sickness',
+      });
+    }
     broadcastToOrganisation(tx, actor.orgId, ['absences']);
   });
 }

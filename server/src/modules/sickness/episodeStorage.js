@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { sicknessEpisodes } from '../../db/schema/sickness.js';
 import { countDaysBetween } from '../../lib/dates.js';
 import { createValidationError } from '../../lib/errors.js';
-import { listManagerIds, notifyAbsentMember, sendAbsenceMessage } from '../absences/absenceNotifications.js';
+import { notifyAbsentMember, notifyManagers } from '../absences/absenceNotifications.js';
 import { broadcastToManagers, broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { formatEpisodeDates, requireNoOverlap } from './episodeLookup.js';
 
@@ -51,7 +51,6 @@ export async function notifyEpisodeViewers(tx, actor, member, episode) {
     body: `Recorded by ${actor.name}: ${formatEpisodeDates(episode)}.`,
     path: `/sickness/${episode.id}`,
   };
-  const viewerIds = await listManagerIds(tx, actor, 'staff.view', member);
-  await sendAbsenceMessage(tx, viewerIds, { ...message, title: `${member.name} is away` });
+  await notifyManagers(tx, actor, 'staff.view', member, { ...message, title: `${member.name} is away` });
   await notifyAbsentMember(tx, actor, member, { ...message, title: "You're marked as away" });
 }

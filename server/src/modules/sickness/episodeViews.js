@@ -8,7 +8,7 @@ import { addDays } from '../../lib/dates.js';
 import { createForbiddenError } from '../../lib/errors.js';
 import { canDecideForMember, hasBranchPermission } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
-import { canViewSickness } from '../absences/absenceRules.js';
+import { canViewSickness, projectEndDate } from '../absences/absenceRules.js';
 import { describeMemberShift, listMemberShifts } from '../absences/memberShifts.js';
 import { resolveBranchIds } from '../branches/branchLookup.js';
 import { loadContractVersions } from '../contracts/contractLookup.js';
@@ -25,11 +25,9 @@ import {
   isFitNoteDue,
 } from './sicknessRules.js';
 
-// How far ahead an episode with no end date lists shifts.
-const OPEN_ENDED_SHIFT_DAY_COUNT = 14;
-
-function describeEpisode(episode, memberName, contractVersions, today) {
-  const { id, membershipId, startDate, endDate } = episode;
+function describeEpisode(episode, contractVersions, { holidayRegion }, today) {
+  const { id, membershipId, memberName, startDate, endDate } = episode;
+  const lastDate = getEpisodeRange(episode, today).endDate;
   return {
     id,
     membershipId,
@@ -37,14 +35,13 @@ function describeEpisode(episode, memberName, contractVersions, today) {
     startDate,
     endDate,
     status: getEpisodeStatus(episode, today),
-    days: listSickDates([episode], contractVersions, startDate, getEpisodeRange(episode, today).endDate)
-      .length,
+    days: listSickDates([episode], contractVersions, startDate, lastDate, holidayRegion).length,
     isFitNoteDue: isFitNoteDue(episode, today),
   };
 }
 
 async function listUncoveredShifts(context, actor, episode, today) {
-  const toDate = episode.endDate ?? addDays(today, OPEN_ENDED_SHIFT_DAY_COUNT);
+  const toDate = projectEndDate(episode, today);
   const memberShifts = await listMemberShifts(
     context,
     publishedShifts,
@@ -70,7 +67,12 @@ export async function describeEpisodeDetail(context, actor, member, episode) {
   const restorableLeaveDays = await countRestorableDays(context, member.id, getEpisodeRange(episode, today));
 
   return {
-    ...describeEpisode(episode, member.name, versionsByMember.get(member.id), today),
+    ...describeEpisode(
+      { ...episode, memberName: member.name },
+      versionsByMember.get(member.id),
+      actor.organisation,
+      today,
+    ),
     ...getAllowedActions(actor, member, episode, today),
     notes: episode.notes,
     returnDate: episode.closedAt && addDays(episode.endDate, 1),
@@ -106,7 +108,7 @@ async function listEpisodes(context, actor, condition, cursor) {
   return {
     ...page,
     items: page.items.map((row) =>
-      describeEpisode(row, row.memberName, versionsByMember.get(row.membershipId), today),
+      describeEpisode(row, versionsByMember.get(row.membershipId), actor.organisation, today),
     ),
   };
 }

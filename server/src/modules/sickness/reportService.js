@@ -7,7 +7,7 @@ import { createForbiddenError } from '../../lib/errors.js';
 import { notifyRotaEditors } from '../absences/absenceNotifications.js';
 import { canViewSickness, requireActiveMember } from '../absences/absenceRules.js';
 import { listRosteredDates } from '../absences/memberShifts.js';
-import { isWorkingWeekday } from '../absences/workingPattern.js';
+import { isWorkingDate } from '../absences/workingPattern.js';
 import { loadContractVersions } from '../contracts/contractLookup.js';
 import { getMember } from '../members/memberLookup.js';
 import { insertEpisode, notifyEpisodeViewers, updateEpisode } from './episodeStorage.js';
@@ -16,7 +16,7 @@ import { describeEpisodeDetail } from './episodeViews.js';
 const WEEK_DAY_COUNT = 7;
 
 /** Returns the unclosed episode after which the member has not been due at work by `startDate`, or null. */
-async function findContinuedEpisode(tx, member, startDate) {
+async function findContinuedEpisode(tx, { holidayRegion }, member, startDate) {
   const [episode] = await tx.db
     .select()
     .from(sicknessEpisodes)
@@ -32,7 +32,7 @@ async function findContinuedEpisode(tx, member, startDate) {
   const rosteredDates = await listRosteredDates(tx, member.id, fromDate, toDate);
   const wasDueAtWork =
     rosteredDates.length > 0 ||
-    listDates(fromDate, toDate).some((date) => isWorkingWeekday(contractVersions, date));
+    listDates(fromDate, toDate).some((date) => isWorkingDate(contractVersions, holidayRegion, date));
   return wasDueAtWork ? null : episode;
 }
 
@@ -44,7 +44,7 @@ export function reportSickness(context, actor, membershipId, values) {
     const [lockedMember] = await lockMemberships(tx, [member.id]);
     requireActiveMember(lockedMember);
 
-    const continuedEpisode = await findContinuedEpisode(tx, member, values.startDate);
+    const continuedEpisode = await findContinuedEpisode(tx, actor.organisation, member, values.startDate);
     const episode = continuedEpisode
       ? await updateEpisode(tx, continuedEpisode, {
           endDate: values.endDate,
@@ -53,7 +53,7 @@ export function reportSickness(context, actor, membershipId, values) {
       : await insertEpisode(tx, member, values);
 
     await notifyEpisodeViewers(tx, actor, member, episode);
-    await notifyRotaEditors(tx, actor, member, values.startDate);
+    await notifyRotaEditors(tx, actor, member, values);
     return describeEpisodeDetail(tx, actor, member, episode);
   });
 }

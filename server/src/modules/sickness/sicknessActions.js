@@ -27,7 +27,7 @@ const selectUnclosedEpisodes = defineStatement('select_unclosed_sickness_episode
     .orderBy(startDate, id);
 });
 
-function findTask(episode, today) {
+function findDueAction(episode, today) {
   const firstName = getFirstName(episode.memberName);
   if (isFitNoteDue(episode, today))
     return { title: `Fit note due from ${firstName}`, date: getFitNoteDate(episode) };
@@ -44,11 +44,12 @@ export async function listSicknessActions(context, actor, branchIds) {
 
   return episodes
     .filter(
-      (episode) => (actor.isOwner || episode.membershipId !== actor.membershipId) && findTask(episode, today),
+      (episode) =>
+        (actor.isOwner || episode.membershipId !== actor.membershipId) && findDueAction(episode, today),
     )
     .slice(0, MAX_ACTION_COUNT)
     .map((episode) => ({
-      ...findTask(episode, today),
+      ...findDueAction(episode, today),
       kind: 'sickness',
       id: episode.id,
       detail: `Off sick ${formatEpisodeDates(episode)}`,

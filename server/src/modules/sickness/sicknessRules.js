@@ -1,7 +1,7 @@
 import { addDays } from '../../lib/dates.js';
 import { canDecideForMember } from '../../lib/permissions.js';
 
-const SELF_CERTIFIED_DAY_COUNT = 7;
+export const SELF_CERTIFIED_DAY_COUNT = 7;
 
 /** Returns the inclusive date range of `episode`. One with no `endDate` runs to today. */
 export function getEpisodeRange({ startDate, endDate }, today) {

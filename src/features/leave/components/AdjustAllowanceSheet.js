@@ -33,7 +33,7 @@ export function AdjustAllowanceSheet({ balance, onClose }) {
     await adjustMutation.mutateAsync({
       membershipId,
       date: leaveYear.startDate,
-      days: `${sign}${days}`,
+      days: `${sign}${days.trim()}`,
       reason,
     });
     showToast('Allowance adjusted');

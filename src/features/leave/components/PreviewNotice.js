@@ -29,12 +29,15 @@ export function PreviewNotice({ query: { data: preview, error, refetch } }) {
   if (!preview) return <Banner tone="neutral" message="Choose dates to see the days counted." />;
   if (preview.blocker) return <Banner tone="danger" message={preview.blocker} />;
 
-  const { dates, days, balanceEffect } = preview;
+  const { dates, days, balanceEffect, opensPreviousNightShift } = preview;
+  const nightShiftText = opensPreviousNightShift
+    ? ' The night shift before runs into it, so it opens too.'
+    : '';
   return (
     <BalanceEffectBanner
       isOverBalance={balanceEffect.isOverBalance}
       title={`${formatLeaveDates({ startDate: dates[0].date, endDate: dates.at(-1).date })} · ${formatDays(days)}.`}
-      message={`${balanceEffect.message}${describeUnchargedShifts(dates)}`}
+      message={`${balanceEffect.message}${describeUnchargedShifts(dates)}${nightShiftText}`}
     />
   );
 }

@@ -40,7 +40,7 @@ export function EpisodeNotesSheet({ episode, onClose }) {
       onSubmit={({ notes }) => saveMutation.mutateAsync({ id: episode.id, notes })}
       onClose={onClose}
     >
-      <TextField control={form.control} name="notes" label="Notes" multiline />
+      <TextField control={form.control} name="notes" label="Notes" multiline maxLength={2000} />
     </FormSheet>
   );
 }

@@ -9,14 +9,17 @@ import {
   RowGroup,
   SectionHeader,
 } from '../../../components';
+import { useProfile } from '../../session';
 import { useEpisodesQuery } from '../hooks/sicknessQueries';
 import { EpisodeRow } from './EpisodeRow';
+import { RecordSicknessHeader } from './RecordSicknessHeader';
 
 const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_STEP = 20;
 
 /** A section with a member's latest episodes. */
 export function MemberSickness({ membershipId }) {
+  const isOwn = useProfile().membership.id === membershipId;
   const episodesQuery = useEpisodesQuery({ membershipId });
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
@@ -27,7 +30,7 @@ export function MemberSickness({ membershipId }) {
 
   return (
     <>
-      <SectionHeader title="Sickness" />
+      {isOwn ? <SectionHeader title="Sickness" /> : <RecordSicknessHeader membershipId={membershipId} />}
       <QueryView query={episodesQuery} placeholder={<ListPlaceholder rowCount={1} />}>
         {(episodes) => (
           <RowGroup>

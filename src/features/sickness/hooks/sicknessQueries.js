@@ -19,7 +19,7 @@ const sicknessKeys = {
   list: (filter) => ['sickness', 'list', filter],
   detail: (episodeId) => ['sickness', 'detail', episodeId],
 };
-const listMeta = { topics: ['absences', 'members'] };
+const listMeta = { topics: ['absences', 'members', 'organisation'] };
 const detailMeta = { topics: [...listMeta.topics, 'rota'] };
 const mutationMeta = { topics: ['absences'] };
 
