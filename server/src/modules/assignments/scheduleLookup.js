@@ -42,6 +42,7 @@ function buildShiftQuery(db, table, isPublishedCopy) {
       and(
         sql`${membershipId} = any(${sql.placeholder('membershipIds')})`,
         between(date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
+        sql`${branchId} is distinct from ${sql.placeholder('excludedBranchId')}`,
       ),
     );
 }
@@ -49,6 +50,15 @@ function buildShiftQuery(db, table, isPublishedCopy) {
 const selectScheduleShifts = defineStatement('select_schedule_shifts', (db) =>
   buildShiftQuery(db, shifts, sql`false`).unionAll(buildShiftQuery(db, publishedShifts, sql`true`)),
 );
+
+/** Lists the members' shifts in both copies; `isPublishedCopy` tells them apart. */
+export function listScheduleShifts(
+  context,
+  { membershipIds, fromDate, toDate },
+  { excludedBranchId = null } = {},
+) {
+  return selectScheduleShifts(context, { membershipIds, fromDate, toDate, excludedBranchId });
+}
 
 /**
  * Loads the schedules needed to assess shifts dated `fromDate` to `toDate`: their whole weeks, and two days
@@ -69,7 +79,7 @@ export async function loadSchedules(context, organisation, { membershipIds, from
     await listUnavailablePeriods(context, range),
     (period) => period.membershipId,
   );
-  const shiftsByMember = groupBy(await selectScheduleShifts(context, range), (shift) => shift.membershipId);
+  const shiftsByMember = groupBy(await listScheduleShifts(context, range), (shift) => shift.membershipId);
 
   const buildSchedule = (member) => ({
     organisation,

@@ -30,6 +30,7 @@ const selectBalanceTotals = defineStatement('select_leave_balance_totals', (db) 
           sum(charged_days) filter (where status in ('pending', 'proposed')) as pending_days
         from leave_requests join leave_charges on leave_request_id = id
         where membership_id = years.membership_id and type = 'annual'
+          and greatest(leave_requests.end_date, proposed_end) >= years.start_date
           and date between years.start_date and years.end_date
       ) as charges`,
     )

@@ -2,9 +2,25 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { lockMemberships } from '../../db/locks.js';
 import { leaveCharges, leaveRequests } from '../../db/schema/leave.js';
 import { memberships } from '../../db/schema/memberships.js';
+import { defineStatement } from '../../db/statements.js';
 import { createNotFoundError } from '../../lib/errors.js';
 import { requireViewPermission } from '../../lib/permissions.js';
 import { ACTIVE_STATUSES } from './leaveStatuses.js';
+
+const selectActiveRequests = defineStatement('select_active_leave_requests', (db) =>
+  db
+    .select()
+    .from(leaveRequests)
+    .where(
+      and(
+        eq(leaveRequests.membershipId, sql.placeholder('membershipId')),
+        inArray(leaveRequests.status, ACTIVE_STATUSES),
+        sql`coalesce(${leaveRequests.proposedStart}, ${leaveRequests.startDate}) <= ${sql.placeholder('endDate')}`,
+        sql`coalesce(${leaveRequests.proposedEnd}, ${leaveRequests.endDate}) >= ${sql.placeholder('startDate')}`,
+      ),
+    )
+    .orderBy(leaveRequests.startDate),
+);
 
 /** Returns a `request` that `actor` may see, with its `member`. */
 export async function getLeaveRequest(context, actor, requestId) {
@@ -27,18 +43,7 @@ export async function lockLeaveRequest(tx, actor, requestId) {
 
 /** Lists the member's pending, proposed and approved requests that reserve a date of an inclusive range. */
 export function listActiveRequests(context, membershipId, { startDate, endDate }) {
-  return context.db
-    .select()
-    .from(leaveRequests)
-    .where(
-      and(
-        eq(leaveRequests.membershipId, membershipId),
-        inArray(leaveRequests.status, ACTIVE_STATUSES),
-        sql`coalesce(${leaveRequests.proposedStart}, ${leaveRequests.startDate}) <= ${endDate}`,
-        sql`coalesce(${leaveRequests.proposedEnd}, ${leaveRequests.endDate}) >= ${startDate}`,
-      ),
-    )
-    .orderBy(leaveRequests.startDate);
+  return selectActiveRequests(context, { membershipId, startDate, endDate });
 }
 
 export function listStoredCharges(context, requestIds) {

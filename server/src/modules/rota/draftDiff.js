@@ -1,5 +1,5 @@
 const TIME_FIELDS = ['date', 'startTime', 'endTime'];
-const COMPARED_FIELDS = [...TIME_FIELDS, 'membershipId', 'breakMin', 'label', 'note'];
+export const COMPARED_FIELDS = [...TIME_FIELDS, 'membershipId', 'breakMin', 'label', 'note'];
 
 const hasChangedField = (fields, before, after) => fields.some((field) => before[field] !== after[field]);
 

@@ -1,12 +1,11 @@
-import { and, between, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { memberships } from '../../db/schema/memberships.js';
-import { branches } from '../../db/schema/organisations.js';
-import { publishedShifts, shifts } from '../../db/schema/rota.js';
 import { defineStatement } from '../../db/statements.js';
 import { addDays } from '../../lib/dates.js';
 import { createForbiddenError } from '../../lib/errors.js';
 import { hasBranchPermission } from '../../lib/permissions.js';
 import { listAbsences } from '../absences/absenceLookup.js';
+import { listScheduleShifts } from '../assignments/scheduleLookup.js';
 import { getBranch } from '../branches/branchLookup.js';
 import { loadContractVersions } from '../contracts/contractLookup.js';
 import { loadDraft } from './draftLookup.js';
@@ -28,38 +27,6 @@ const selectRotaMembers = defineStatement('select_rota_members', (db) => {
     )
     .orderBy(name, id);
 });
-
-function buildOtherBranchShiftQuery(db, table, isPublishedCopy) {
-  const { id, membershipId, branchId, date, startTime, endTime, start, end, breakMin } = table;
-  return db
-    .select({
-      id,
-      membershipId,
-      date,
-      startTime,
-      endTime,
-      start,
-      end,
-      breakMin,
-      branchName: branches.name,
-      isPublishedCopy,
-    })
-    .from(table)
-    .innerJoin(branches, eq(branches.id, branchId))
-    .where(
-      and(
-        sql`${membershipId} = any(${sql.placeholder('membershipIds')})`,
-        between(date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
-        ne(branchId, sql.placeholder('branchId')),
-      ),
-    );
-}
-
-const selectOtherBranchShifts = defineStatement('select_other_branch_shifts', (db) =>
-  buildOtherBranchShiftQuery(db, shifts, sql`false`).unionAll(
-    buildOtherBranchShiftQuery(db, publishedShifts, sql`true`),
-  ),
-);
 
 async function loadWorkingCopy(context, branch, weekStart) {
   const rotaWeek = await ensureRotaWeek(context, branch, weekStart);
@@ -101,7 +68,7 @@ export async function getRotaWeekView(context, actor, { branchId, weekStart }) {
   const [versionsByMember, absences, otherBranchShifts] = await Promise.all([
     loadContractVersions(context, range.membershipIds),
     listAbsences(context, range),
-    selectOtherBranchShifts(context, { ...range, branchId }),
+    listScheduleShifts(context, range, { excludedBranchId: branchId }),
   ]);
   return buildRotaWeekView(actor, {
     ...copy,

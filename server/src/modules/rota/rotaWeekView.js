@@ -68,11 +68,12 @@ export function buildRotaWeekView(actor, week) {
     days: describeDays(actor, dates, week),
     members: describeMembers(actor, dates, week),
     shifts: shifts.map((shift) => ({
-      ...describeShift(shift),
       state: draftShiftIds.has(shift.id) ? 'draft' : 'published',
       version: shift.version ?? null,
       canReassign: canEdit && !shift.hasTimeEntry,
       isAssigneeAway: isAssigneeAway(shift, absences),
+      // Last, because V8 in Node 20 is many times slower to add properties after a leading spread.
+      ...describeShift(shift),
     })),
     draft: { changeCount: changes.length, notifiedCount: listRecipients(changes, members).length },
   };

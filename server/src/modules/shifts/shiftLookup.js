@@ -5,7 +5,8 @@ import { createNotFoundError } from '../../lib/errors.js';
 
 /** The columns of `shifts` or `publishedShifts`, with `hasTimeEntry`. */
 export function getShiftColumns(table) {
-  const hasTimeEntry = sql`exists (select from time_entries where time_entries.shift_id = ${table}.id)`;
+  // PostgreSQL can plan an `exists` here as a hash of the whole table. An aggregate always uses the index.
+  const hasTimeEntry = sql`(select count(*) > 0 from time_entries where time_entries.shift_id = ${table}.id)`;
   return { ...getTableColumns(table), hasTimeEntry };
 }
 
