@@ -1,7 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { announcements } from '../../src/db/schema/announcements.js';
-import { getUnreadSummary } from '../../src/modules/announcements/announcementLookup.js';
-import { resolveAuthSession } from '../../src/modules/auth/resolveAuthSession.js';
 import { createAnnouncement } from '../factories/announcements.js';
 import { createBranch, createMember, createTeam } from '../factories/teams.js';
 import { listMemberNotifications } from '../support/inbox.js';
@@ -122,10 +120,10 @@ describe('DELETE /announcements/:id', () => {
   });
 });
 
-describe('getUnreadSummary', () => {
+describe('announcements of GET /me/week', () => {
   async function getStaffSummary() {
-    const { actor } = await resolveAuthSession(server.context, team.staff.tokens.accessToken);
-    return getUnreadSummary(server.context, actor);
+    const { body } = await team.staff.client.get('/me/week');
+    return body.announcements;
   }
 
   it('returns the unread count and the latest unread announcement', async () => {

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
-import { getRemainingLeaveDays } from '../../src/modules/leave/balanceLookup.js';
+import { loadBalances } from '../../src/modules/leave/balanceLookup.js';
+import { getLeaveYear } from '../../src/modules/leave/leaveYears.js';
 import { cancelPendingLeave } from '../../src/modules/leave/removal.js';
 import { createLeaveRequest } from '../factories/absences.js';
 import { createContract, createTeam } from '../factories/teams.js';
@@ -12,8 +13,11 @@ beforeEach(async () => {
   team = await createTeam(server);
 });
 
-const getRemainingDays = (date = '2027-01-12') =>
-  getRemainingLeaveDays(server.context, team.organisation, team.staff.id, date);
+async function getRemainingDays(date = '2027-01-12') {
+  const leaveYear = getLeaveYear(team.organisation, date);
+  const [balance] = await loadBalances(server.context, [{ membershipId: team.staff.id, leaveYear }]);
+  return balance.remainingDays;
+}
 
 it('returns null for a member with no contract', async () => {
   expect(await getRemainingDays()).toBeNull();

@@ -1,6 +1,4 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { resolveAuthSession } from '../../src/modules/auth/resolveAuthSession.js';
-import { listTasksDueToday } from '../../src/modules/tasks/taskLookup.js';
 import { buildTaskBody, createTask } from '../factories/tasks.js';
 import { createBranch, createMember, createTeam } from '../factories/teams.js';
 import { listMemberNotifications } from '../support/inbox.js';
@@ -177,16 +175,16 @@ describe('PUT /tasks/:id/status', () => {
   });
 });
 
-describe('listTasksDueToday', () => {
+describe('tasksDueToday of GET /me/week', () => {
   it("lists the actor's open tasks up to the end of the local day", async () => {
     await createTask(team, { title: 'Due tonight', deadlineDate: '2027-01-12', deadlineTime: '23:59' });
     await createTask(team, { title: 'Due yesterday', deadlineDate: '2027-01-11' });
     await createTask(team, { deadlineDate: '2027-01-13', deadlineTime: '00:00' });
     await createTask(team, { deadlineDate: '2027-01-12', ownerId: team.manager.id });
     await putStatus(team.staff, await createTask(team, { deadlineDate: '2027-01-12' }), 'done');
-    const { actor } = await resolveAuthSession(server.context, team.staff.tokens.accessToken);
+    const { body } = await team.staff.client.get('/me/week');
 
-    expect(await listTasksDueToday(server.context, actor)).toMatchObject([
+    expect(body.tasksDueToday).toMatchObject([
       { title: 'Due yesterday', isOverdue: true },
       { title: 'Due tonight', deadlineTime: '23:59', isOverdue: false },
     ]);

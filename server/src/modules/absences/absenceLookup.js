@@ -3,7 +3,7 @@ import { leaveRequests } from '../../db/schema/leave.js';
 import { sicknessEpisodes } from '../../db/schema/sickness.js';
 import { defineStatement } from '../../db/statements.js';
 
-function buildAbsenceQuery(db, table, columns, condition) {
+function buildTableQuery(db, table, columns, condition) {
   return db
     .select({
       membershipId: table.membershipId,
@@ -21,22 +21,24 @@ function buildAbsenceQuery(db, table, columns, condition) {
     );
 }
 
-const selectAbsences = defineStatement('select_absences', (db) => {
+export function buildAbsenceQuery(db) {
   const fromDate = sql.placeholder('fromDate');
-  const leaveQuery = buildAbsenceQuery(
+  const leaveQuery = buildTableQuery(
     db,
     leaveRequests,
     { kind: sql`'leave'`, halfStart: leaveRequests.halfStart, halfEnd: leaveRequests.halfEnd },
     and(eq(leaveRequests.status, 'approved'), gte(leaveRequests.endDate, fromDate)),
   );
-  const sicknessQuery = buildAbsenceQuery(
+  const sicknessQuery = buildTableQuery(
     db,
     sicknessEpisodes,
     { kind: sql`'sickness'`, halfStart: sql`false`, halfEnd: sql`false` },
     or(isNull(sicknessEpisodes.endDate), gte(sicknessEpisodes.endDate, fromDate)),
   );
   return leaveQuery.unionAll(sicknessQuery);
-});
+}
+
+const selectAbsences = defineStatement('select_absences', buildAbsenceQuery);
 
 /**
  * Lists the approved leave and the sickness episodes that touch an inclusive date range.

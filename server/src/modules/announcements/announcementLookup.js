@@ -1,20 +1,20 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { announcementReads, announcements } from '../../db/schema/announcements.js';
 import { memberships } from '../../db/schema/memberships.js';
-import { defineStatement } from '../../db/statements.js';
 import { createNotFoundError } from '../../lib/errors.js';
 
 /** The `where` condition for announcements to everyone or to any of `branchIds`, a parameter or placeholder. */
 export const isAddressedToBranches = (branchIds) =>
   sql`(${announcements.branchId} is null or ${announcements.branchId} = any(${branchIds}))`;
 
-const selectLatestUnread = defineStatement('select_latest_unread_announcement', (db) =>
+/** The latest unread announcement of `membershipId` at `branchIds`, with the count of all unread ones. */
+export const buildLatestUnreadQuery = (db) =>
   db
     .select({
       id: announcements.id,
       authorName: memberships.name,
       body: announcements.body,
-      unreadCount: sql`count(*) over ()`.mapWith(Number),
+      unreadCount: sql`count(*) over ()`,
     })
     .from(announcementReads)
     .innerJoin(announcements, eq(announcements.id, announcementReads.announcementId))
@@ -27,14 +27,10 @@ const selectLatestUnread = defineStatement('select_latest_unread_announcement', 
       ),
     )
     .orderBy(desc(announcements.createdAt), desc(announcements.id))
-    .limit(1),
-);
+    .limit(1);
 
-export async function getUnreadSummary(context, actor) {
-  const [row] = await selectLatestUnread(context, {
-    membershipId: actor.membershipId,
-    branchIds: actor.accessibleBranchIds,
-  });
+/** Converts the rows of `buildLatestUnreadQuery`. */
+export function describeUnreadSummary([row]) {
   if (!row) return { unreadCount: 0, latest: null };
   const { unreadCount, ...latest } = row;
   return { unreadCount, latest };

@@ -1,7 +1,7 @@
 import { and, between, eq, sql } from 'drizzle-orm';
+import { defineBulkStatement } from '../../db/jsonStatements.js';
 import { branches } from '../../db/schema/organisations.js';
 import { publishedShifts, shifts } from '../../db/schema/rota.js';
-import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays, getWeekStart } from '../../lib/dates.js';
 import { listAbsences } from '../absences/absenceLookup.js';
@@ -19,7 +19,7 @@ import { listMembersByIds } from '../members/memberLookup.js';
  * @property {object[]} shifts From all branches and both copies; `isPublishedCopy` tells the copies apart.
  */
 
-function buildShiftQuery(db, table, isPublishedCopy) {
+function buildShiftQuery(db, table, isPublishedCopy, buildCondition) {
   const { id, membershipId, branchId, rotaWeekId, date, startTime, endTime, start, end, breakMin } = table;
   return db
     .select({
@@ -42,23 +42,18 @@ function buildShiftQuery(db, table, isPublishedCopy) {
       and(
         sql`${membershipId} = any(${sql.placeholder('membershipIds')})`,
         between(date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
-        sql`${branchId} is distinct from ${sql.placeholder('excludedBranchId')}`,
+        buildCondition?.(table),
       ),
     );
 }
 
-const selectScheduleShifts = defineStatement('select_schedule_shifts', (db) =>
-  buildShiftQuery(db, shifts, sql`false`).unionAll(buildShiftQuery(db, publishedShifts, sql`true`)),
-);
+/** The shifts of `membershipIds` in both copies, optionally limited by `buildCondition(table)`. */
+export const buildScheduleShiftQuery = (db, buildCondition) =>
+  buildShiftQuery(db, shifts, sql`false`, buildCondition).unionAll(
+    buildShiftQuery(db, publishedShifts, sql`true`, buildCondition),
+  );
 
-/** Lists the members' shifts in both copies; `isPublishedCopy` tells them apart. */
-export function listScheduleShifts(
-  context,
-  { membershipIds, fromDate, toDate },
-  { excludedBranchId = null } = {},
-) {
-  return selectScheduleShifts(context, { membershipIds, fromDate, toDate, excludedBranchId });
-}
+const selectScheduleShifts = defineBulkStatement('select_schedule_shifts', buildScheduleShiftQuery);
 
 /**
  * Loads the schedules needed to assess shifts dated `fromDate` to `toDate`: their whole weeks, and two days
@@ -79,7 +74,7 @@ export async function loadSchedules(context, organisation, { membershipIds, from
     await listUnavailablePeriods(context, range),
     (period) => period.membershipId,
   );
-  const shiftsByMember = groupBy(await listScheduleShifts(context, range), (shift) => shift.membershipId);
+  const shiftsByMember = groupBy(await selectScheduleShifts(context, range), (shift) => shift.membershipId);
 
   const buildSchedule = (member) => ({
     organisation,

@@ -1,14 +1,15 @@
 import { sql } from 'drizzle-orm';
+import { defineBulkStatement } from '../../db/jsonStatements.js';
 import { contracts } from '../../db/schema/memberships.js';
-import { defineStatement } from '../../db/statements.js';
 
-const selectContracts = defineStatement('select_contracts', (db) =>
+export const buildContractQuery = (db) =>
   db
     .select()
     .from(contracts)
     .where(sql`${contracts.membershipId} = any(${sql.placeholder('membershipIds')})`)
-    .orderBy(contracts.startDate),
-);
+    .orderBy(contracts.startDate);
+
+const selectContracts = defineBulkStatement('select_contracts', buildContractQuery);
 
 /** Maps each of `membershipIds` to its contract versions, oldest first. */
 export async function loadContractVersions(context, membershipIds) {

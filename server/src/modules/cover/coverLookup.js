@@ -1,4 +1,5 @@
 import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { defineBulkStatement } from '../../db/jsonStatements.js';
 import { coverRules } from '../../db/schema/cover.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { branches } from '../../db/schema/organisations.js';
@@ -39,7 +40,7 @@ const selectBranchRules = defineStatement('select_branch_cover_rules', (db) =>
 function defineShiftGroupStatement(name, table) {
   const { branchId, date, start, end, startTime, endTime, breakMin } = table;
   const groupColumns = { start, end, branchId, date, startTime, endTime, breakMin };
-  return defineStatement(name, (db) =>
+  return defineBulkStatement(name, (db) =>
     db
       .select({
         ...groupColumns,
@@ -62,7 +63,7 @@ function defineShiftGroupStatement(name, table) {
 const selectWorkingGroups = defineShiftGroupStatement('select_working_shift_groups', shifts);
 const selectPublishedGroups = defineShiftGroupStatement('select_published_shift_groups', publishedShifts);
 
-const selectAssignees = defineStatement('select_cover_assignees', (db) =>
+const selectAssignees = defineBulkStatement('select_cover_assignees', (db) =>
   db
     .select({ id: memberships.id, name: memberships.name, roleLabels: memberships.roleLabels })
     .from(memberships)

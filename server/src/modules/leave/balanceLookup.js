@@ -1,9 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { defineStatement } from '../../db/statements.js';
 import { calculateBalance } from './balanceRules.js';
-import { getLeaveYear } from './leaveYears.js';
 
-const selectBalanceTotals = defineStatement('select_leave_balance_totals', (db) =>
+const buildTotalsQuery = (db, { membershipIds, startDates, endDates }) =>
   db
     .select({
       contractDays: sql`(
@@ -20,9 +19,9 @@ const selectBalanceTotals = defineStatement('select_leave_balance_totals', (db) 
     })
     .from(
       sql`unnest(
-        ${sql.placeholder('membershipIds')}::uuid[],
-        ${sql.placeholder('startDates')}::date[],
-        ${sql.placeholder('endDates')}::date[]
+        ${membershipIds}::uuid[],
+        ${startDates}::date[],
+        ${endDates}::date[]
       ) with ordinality as years (membership_id, start_date, end_date, position),
       lateral (
         select
@@ -34,8 +33,23 @@ const selectBalanceTotals = defineStatement('select_leave_balance_totals', (db) 
           and date between years.start_date and years.end_date
       ) as charges`,
     )
-    .orderBy(sql`years.position`),
+    .orderBy(sql`years.position`);
+
+const selectBalanceTotals = defineStatement('select_leave_balance_totals', (db) =>
+  buildTotalsQuery(db, {
+    membershipIds: sql.placeholder('membershipIds'),
+    startDates: sql.placeholder('startDates'),
+    endDates: sql.placeholder('endDates'),
+  }),
 );
+
+/** One row, for `calculateBalance`: the totals of `membershipId` from `yearStartDate` to `yearEndDate`. */
+export const buildMemberTotalsQuery = (db) =>
+  buildTotalsQuery(db, {
+    membershipIds: sql`array[${sql.placeholder('membershipId')}]`,
+    startDates: sql`array[${sql.placeholder('yearStartDate')}]`,
+    endDates: sql`array[${sql.placeholder('yearEndDate')}]`,
+  });
 
 /**
  * Adds the annual leave balance to each of `memberYears`, in one query.
@@ -49,12 +63,4 @@ export async function loadBalances(context, memberYears) {
     endDates: memberYears.map(({ leaveYear }) => leaveYear.endDate),
   });
   return memberYears.map((memberYear, index) => ({ ...memberYear, ...calculateBalance(totals[index]) }));
-}
-
-/** Returns the balance of the leave year that contains `date`, or null when the member has no contract. */
-export async function getRemainingLeaveDays(context, organisation, membershipId, date) {
-  const [balance] = await loadBalances(context, [
-    { membershipId, leaveYear: getLeaveYear(organisation, date) },
-  ]);
-  return balance.remainingDays;
 }

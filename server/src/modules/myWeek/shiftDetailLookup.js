@@ -23,7 +23,8 @@ const workedMinutes = sql`(
 
 const shiftColumns = { ...getTableColumns(publishedShifts), branchName: branches.name };
 
-const selectMemberShifts = defineStatement('select_member_shift_details', (db) =>
+/** The published shifts of `membershipId`. `colleagues` is null outside its own, narrower date range. */
+export const buildMemberShiftQuery = (db) =>
   db
     .select({
       ...shiftColumns,
@@ -38,8 +39,7 @@ const selectMemberShifts = defineStatement('select_member_shift_details', (db) =
         between(publishedShifts.date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
       ),
     )
-    .orderBy(publishedShifts.start),
-);
+    .orderBy(publishedShifts.start);
 
 const selectShiftDetail = defineStatement('select_shift_detail', (db) =>
   db
@@ -54,20 +54,6 @@ const selectShiftDetail = defineStatement('select_shift_detail', (db) =>
       ),
     ),
 );
-
-/** Lists a member's published shifts. `colleagues` is null outside its own, narrower date range. */
-export function listMemberShiftDetails(
-  context,
-  { membershipId, fromDate, toDate, colleaguesFromDate, colleaguesToDate },
-) {
-  return selectMemberShifts(context, {
-    membershipId,
-    fromDate,
-    toDate,
-    colleaguesFromDate,
-    colleaguesToDate,
-  });
-}
 
 export async function findShiftDetail(context, orgId, shiftId) {
   const [shift] = await selectShiftDetail(context, { orgId, shiftId });

@@ -1,10 +1,10 @@
 import { and, between, eq, inArray, or, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
+import { defineBulkStatement } from '../../db/jsonStatements.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { lockedItems } from '../../db/schema/payroll.js';
 import { publishedShifts } from '../../db/schema/rota.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
-import { defineStatement } from '../../db/statements.js';
 import { requireBranchPermission } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
 import { getBranch } from '../branches/branchLookup.js';
@@ -28,7 +28,7 @@ import { describePayPeriod, findFirstOpenDate, findPayPeriod, listOverlappingLoc
  */
 
 // The members of the branches, and anyone who has since moved but has records there.
-const selectScopeMembers = defineStatement('select_pay_scope_members', (db) => {
+const selectScopeMembers = defineBulkStatement('select_pay_scope_members', (db) => {
   const { id, orgId, name, status, payrollNumber, branchIds } = memberships;
   const isInRange = (table) => between(table.date, sql.placeholder('fromDate'), sql.placeholder('toDate'));
   const buildRecordQuery = (table, condition) =>

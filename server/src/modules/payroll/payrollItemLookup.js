@@ -1,4 +1,5 @@
 import { and, between, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
+import { defineBulkStatement } from '../../db/jsonStatements.js';
 import { expenses } from '../../db/schema/expenses.js';
 import { leaveCharges, leaveRequests } from '../../db/schema/leave.js';
 import { lockedItems } from '../../db/schema/payroll.js';
@@ -14,7 +15,7 @@ import { findHomeBranchId } from './payrollItems.js';
 const fromDate = sql.placeholder('fromDate');
 const toDate = sql.placeholder('toDate');
 
-const selectLeaveAndExpenses = defineStatement('select_payroll_leave_and_expenses', (db) => {
+const selectLeaveAndExpenses = defineBulkStatement('select_payroll_leave_and_expenses', (db) => {
   const leaveQuery = db
     .select({
       kind: sql`${leaveRequests.type} || 'Leave'`,
@@ -69,7 +70,7 @@ const selectEpisodes = defineStatement('select_payroll_sickness', (db) => {
     );
 });
 
-const selectLockedItems = defineStatement('select_locked_items', (db) => {
+const selectLockedItems = defineBulkStatement('select_locked_items', (db) => {
   const { kind, recordId, membershipId, branchId, date, quantity, currency, ratePence, lockId } = lockedItems;
   return db
     .select({ kind, recordId, membershipId, branchId, date, quantity, currency, ratePence })

@@ -1,6 +1,6 @@
 import { and, between, isNotNull, sql } from 'drizzle-orm';
+import { defineBulkStatement } from '../../db/jsonStatements.js';
 import { publishedShifts } from '../../db/schema/rota.js';
-import { defineStatement } from '../../db/statements.js';
 import { listBranches } from '../branches/branchLookup.js';
 import { loadPayrollItems, removeHiddenSickness } from '../payroll/payrollItemLookup.js';
 import { listPeriodLocks } from '../payroll/periodLocks.js';
@@ -9,7 +9,7 @@ import { loadPricedEntries } from '../payRules/pricedEntryLookup.js';
 import { buildHoursReport } from './hoursReport.js';
 
 // One row for each member, with a null `branchId`, and one for each week of a branch, with a null `membershipId`.
-const selectPlannedMinutes = defineStatement('select_planned_minutes', (db) => {
+const selectPlannedMinutes = defineBulkStatement('select_planned_minutes', (db) => {
   const { membershipId, branchId, rotaWeekId, date, start, end, breakMin } = publishedShifts;
   return db
     .select({

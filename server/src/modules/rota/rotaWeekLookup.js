@@ -1,5 +1,6 @@
 // Rota week queries that other modules share.
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { defineBulkStatement } from '../../db/jsonStatements.js';
 import { publishedShifts, rotaWeeks, shifts } from '../../db/schema/rota.js';
 import { defineStatement } from '../../db/statements.js';
 import { createConflictError, createNotFoundError } from '../../lib/errors.js';
@@ -20,7 +21,7 @@ const selectRotaWeek = defineStatement('select_rota_week', (db) =>
 );
 
 const defineWeekShiftsStatement = (name, table) =>
-  defineStatement(name, (db) =>
+  defineBulkStatement(name, (db) =>
     db
       .select(getShiftColumns(table))
       .from(table)

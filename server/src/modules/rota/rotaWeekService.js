@@ -1,19 +1,19 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { defineBatchStatement, defineBulkStatement } from '../../db/jsonStatements.js';
 import { memberships } from '../../db/schema/memberships.js';
-import { defineStatement } from '../../db/statements.js';
 import { addDays } from '../../lib/dates.js';
 import { createForbiddenError } from '../../lib/errors.js';
 import { hasBranchPermission } from '../../lib/permissions.js';
-import { listAbsences } from '../absences/absenceLookup.js';
-import { listScheduleShifts } from '../assignments/scheduleLookup.js';
+import { buildAbsenceQuery } from '../absences/absenceLookup.js';
+import { buildScheduleShiftQuery } from '../assignments/scheduleLookup.js';
 import { getBranch } from '../branches/branchLookup.js';
-import { loadContractVersions } from '../contracts/contractLookup.js';
-import { loadDraft } from './draftLookup.js';
+import { buildContractQuery } from '../contracts/contractLookup.js';
+import { loadDisplayedDraft } from './draftLookup.js';
 import { ensureRotaWeek, findRotaWeek, listPublishedShifts } from './rotaWeekLookup.js';
 import { buildRotaWeekView } from './rotaWeekView.js';
 
 // The branch's active members, and anyone else who has a shift in the week.
-const selectRotaMembers = defineStatement('select_rota_members', (db) => {
+const selectRotaMembers = defineBulkStatement('select_rota_members', (db) => {
   const { id, orgId, userId, name, status, branchIds, roleLabels } = memberships;
   const isBranchMember = and(eq(status, 'active'), sql`${sql.placeholder('branchId')} = any(${branchIds})`);
   return db
@@ -28,9 +28,15 @@ const selectRotaMembers = defineStatement('select_rota_members', (db) => {
     .orderBy(name, id);
 });
 
+const selectMemberRecords = defineBatchStatement('select_rota_member_records', (db) => ({
+  contractVersions: buildContractQuery(db),
+  absences: buildAbsenceQuery(db),
+  otherBranchShifts: buildScheduleShiftQuery(db, (table) => ne(table.branchId, sql.placeholder('branchId'))),
+}));
+
 async function loadWorkingCopy(context, branch, weekStart) {
   const rotaWeek = await ensureRotaWeek(context, branch, weekStart);
-  const { workingShifts, membershipIds, changes } = await loadDraft(context, rotaWeek.id);
+  const { workingShifts, membershipIds, changes } = await loadDisplayedDraft(context, rotaWeek.id);
   return { rotaWeek, shifts: workingShifts, assigneeIds: membershipIds, changes };
 }
 
@@ -60,23 +66,19 @@ export async function getRotaWeekView(context, actor, { branchId, weekStart }) {
     assigneeIds: copy.assigneeIds,
   });
 
-  const range = {
+  const { contractVersions, absences, otherBranchShifts } = await selectMemberRecords(context, {
+    branchId,
     membershipIds: members.map(({ id }) => id),
     fromDate: weekStart,
     toDate: addDays(weekStart, 6),
-  };
-  const [versionsByMember, absences, otherBranchShifts] = await Promise.all([
-    loadContractVersions(context, range.membershipIds),
-    listAbsences(context, range),
-    listScheduleShifts(context, range, { excludedBranchId: branchId }),
-  ]);
+  });
   return buildRotaWeekView(actor, {
     ...copy,
     branch,
     weekStart,
     canEdit,
     members,
-    versionsByMember,
+    contractVersions,
     absences,
     otherBranchShifts: otherBranchShifts.filter((shift) => canEdit || shift.isPublishedCopy),
   });

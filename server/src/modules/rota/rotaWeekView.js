@@ -23,13 +23,14 @@ function describeMembers(actor, dates, week) {
   const groupByMember = (rows) => groupBy(rows, (row) => row.membershipId);
   const shiftsByMember = groupByMember(week.shifts);
   const otherShiftsByMember = groupByMember(week.otherBranchShifts);
+  const versionsByMember = groupByMember(week.contractVersions);
   const absencesByMember = groupByMember(week.absences);
 
   return week.members.map((member) => {
     const otherBranchShifts = removeDuplicateCopies(otherShiftsByMember.get(member.id) ?? []);
     const hours = calculatePlannedHours(
       [...(shiftsByMember.get(member.id) ?? []), ...otherBranchShifts],
-      getWeeklyThresholdMinutes(actor.organisation, week.versionsByMember.get(member.id), dates.at(-1)),
+      getWeeklyThresholdMinutes(actor.organisation, versionsByMember.get(member.id) ?? [], dates.at(-1)),
     );
     // Colleagues see neither a member's contracted hours nor their shifts at other branches.
     const canViewHours = week.canEdit || member.id === actor.membershipId;

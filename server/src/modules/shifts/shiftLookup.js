@@ -10,6 +10,12 @@ export function getShiftColumns(table) {
   return { ...getTableColumns(table), hasTimeEntry };
 }
 
+/** `getShiftColumns` without those that a rota week's response does not use. */
+export function getDisplayedShiftColumns(table) {
+  const { orgId, branchId, rotaWeekId, sourceKey, previousTimes, ...columns } = getShiftColumns(table);
+  return columns;
+}
+
 async function getShift(context, actor, table, shiftId) {
   const [shift] = await context.db
     .select(getShiftColumns(table))

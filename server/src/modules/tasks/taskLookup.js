@@ -4,10 +4,8 @@ import { isAfterCursor, selectPage } from '../../db/pagination.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { branches } from '../../db/schema/organisations.js';
 import { tasks } from '../../db/schema/tasks.js';
-import { defineStatement } from '../../db/statements.js';
-import { addDays } from '../../lib/dates.js';
 import { createForbiddenError, createNotFoundError } from '../../lib/errors.js';
-import { toInstant, toLocalDate, toLocalDateTime } from '../../lib/timeZones.js';
+import { toLocalDateTime } from '../../lib/timeZones.js';
 import { canEditTask, canViewTask } from './taskRules.js';
 
 const MAX_DUE_TASK_COUNT = 100;
@@ -16,20 +14,20 @@ const owners = alias(memberships, 'owners');
 const authors = alias(memberships, 'authors');
 const completers = alias(memberships, 'completers');
 
-const selectDueTasks = defineStatement('select_due_tasks', (db) =>
+/** The open tasks of `membershipId` with a deadline before `dayEnd`, earliest first. */
+export const buildDueTaskQuery = (db) =>
   db
     .select({ id: tasks.id, title: tasks.title, deadline: tasks.deadline })
     .from(tasks)
     .where(
       and(
-        eq(tasks.ownerId, sql.placeholder('ownerId')),
+        eq(tasks.ownerId, sql.placeholder('membershipId')),
         eq(tasks.status, 'open'),
         lt(tasks.deadline, sql.placeholder('dayEnd')),
       ),
     )
     .orderBy(tasks.deadline, tasks.id)
-    .limit(MAX_DUE_TASK_COUNT),
-);
+    .limit(MAX_DUE_TASK_COUNT);
 
 function selectTasksWithNames(db) {
   return db
@@ -99,16 +97,12 @@ export async function getTask(context, actor, taskId) {
   return describeTask(actor, task);
 }
 
-/** Lists the actor's own open tasks that are due today or overdue, earliest deadline first. */
-export async function listTasksDueToday(context, actor) {
-  const { timezone } = actor.organisation;
-  const currentTime = context.getCurrentTime();
-  const dayEnd = toInstant(addDays(toLocalDate(currentTime, timezone), 1), '00:00', timezone);
-  const dueTasks = await selectDueTasks(context, { ownerId: actor.membershipId, dayEnd });
-  return dueTasks.map(({ id, title, deadline }) => ({
+/** Converts a row of `buildDueTaskQuery`. */
+export function describeDueTask({ id, title, deadline }, currentTime, timezone) {
+  return {
     id,
     title,
     deadlineTime: toLocalDateTime(deadline, timezone).time,
     isOverdue: deadline <= currentTime,
-  }));
+  };
 }
