@@ -1,21 +1,14 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { prepareDownloadFile } from './downloads';
 
 // In points. Android takes its margins from the page's CSS instead.
 const A4_LANDSCAPE = { width: 842, height: 595, margins: { top: 34, right: 34, bottom: 34, left: 34 } };
 
-/** An export is deleted only by the next one, because the receiving app can read it after the sheet has closed. */
-function prepareExportFile(fileName) {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, fileName);
-}
-
 export const exportService = {
   async shareCsv(fileName, csv) {
-    const file = prepareExportFile(fileName);
+    const file = prepareDownloadFile(fileName);
     file.create();
     file.write(csv);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
@@ -23,7 +16,7 @@ export const exportService = {
 
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, ...A4_LANDSCAPE });
-    const file = prepareExportFile(fileName);
+    const file = prepareDownloadFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },

@@ -1,10 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as IntentLauncher from 'expo-intent-launcher';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
+import { deleteDownloads, prepareDownloadFile } from './downloads';
 import { PDF_TYPE, pickFile } from './filePickers';
 
-const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 /** Deletes the copies that picking made in the app's cache directory, and never a file outside it. */
@@ -14,16 +14,9 @@ function deletePickedFile({ uri, originalUri }) {
   }
 }
 
-function deleteDownloads() {
-  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
-  if (directory.exists) directory.delete();
-}
-
-/** The viewer can still be reading after this resolves, so the file is deleted by the next call. */
 async function openPdf({ name, bytes }) {
-  deleteDownloads();
-  const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, name);
-  file.create({ intermediates: true });
+  const file = prepareDownloadFile(name);
+  file.create();
   file.write(bytes);
 
   if (Platform.OS === 'android') {

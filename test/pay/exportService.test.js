@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { deleteDownloads } from '../../src/services/downloads';
 import { exportService } from '../../src/services/exportService';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -24,4 +25,12 @@ it('shares the printed PDF under the requested file name', async () => {
   await exportService.sharePdf('Payroll.pdf', '<p></p>');
 
   expect([getSharedFile().name, await getSharedFile().text()]).toEqual(['Payroll.pdf', '%PDF']);
+});
+
+it('deletes an export with the other downloads', async () => {
+  await exportService.shareCsv('Payroll.csv', 'content');
+
+  deleteDownloads();
+
+  expect(getSharedFile().exists).toBe(false);
 });
