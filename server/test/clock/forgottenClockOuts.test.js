@@ -55,6 +55,13 @@ it('closes the entry at the given 08:00 with 780 min, still flagged', async () =
   });
 });
 
+it('keeps original times without a clock-out after a typed finish time', async () => {
+  expect((await sendFinishTime('08:00')).body.originalTimes).toMatchObject({
+    startTime: '20:00',
+    endTime: null,
+  });
+});
+
 it('accepts the next clock-in after the finish time', async () => {
   await sendFinishTime('08:00');
 

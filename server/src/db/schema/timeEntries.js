@@ -70,7 +70,7 @@ export const timeEntries = pgTable(
       .generatedAlwaysAs(sql`'afterLock' = any(flags)`),
     // The member's explanation of a failed location check.
     flagReason: text(),
-    // `StoredTimes` before the first correction or amendment.
+    // `StoredTimes` before the first correction, amendment or typed finish time.
     originalTimes: jsonb(),
     status: timeEntryStatusEnum().notNull(),
     approvedAt: defineInstantColumn(),

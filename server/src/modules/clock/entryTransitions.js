@@ -2,7 +2,12 @@
 import { createConflictError, createValidationError } from '../../lib/errors.js';
 import { countMinutesBetween, toInstant } from '../../lib/timeZones.js';
 import { addFlags, hasOverlap, removeFlag } from '../timeEntries/entryFlags.js';
-import { closeTimes, findOverlappingEntry, FORGOTTEN_CLOCK_OUT_MINUTES } from '../timeEntries/entryTimes.js';
+import {
+  closeTimes,
+  findOverlappingEntry,
+  FORGOTTEN_CLOCK_OUT_MINUTES,
+  pickTimes,
+} from '../timeEntries/entryTimes.js';
 import { MAX_BREAK_COUNT } from '../timeEntries/timeEntrySchemas.js';
 import { assessEventTiming, truncateToMinute } from './eventTiming.js';
 
@@ -36,6 +41,7 @@ function closeEntry(entry, time, { finishedAt }) {
   return {
     ...closeTimes(entry, time),
     flags: addFlags(removeFlag(entry.flags, 'forgottenClockOut'), isForgotten && 'forgottenClockOut'),
+    originalTimes: finishedAt ? pickTimes(entry) : null,
     status: 'closed',
   };
 }
