@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBranch, buildProfile } from '../factories/profiles';
 import { buildTimeEntry } from '../factories/timeEntries';
 import { advanceTime, fillField, pickDateTime, pressButton, setOnline } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { apiMock, renderApp } from '../support/renderApp';
 import { createFakeClockApi, listSentEvents, pressClockButton } from './fakeClockApi';
 
 let api;
@@ -53,6 +53,16 @@ it('sends the next local 08:00 as the finish of a forgotten night entry', async 
     { url: '/time/clock-out', entryId: 'entry-1', finishedAt: { date: '2027-01-12', time: '08:00' } },
   ]);
   expect(screen.getByRole('button', { name: 'Clock in' })).toBeEnabled();
+});
+
+it('accepts a clock-in 2 s into a first state request that never completes', async () => {
+  apiMock.onGet('/time/clock').reply(() => new Promise(() => {}));
+  await renderApp({ path: '/clock' });
+  await advanceTime(2000);
+
+  await pressClockButton('Clock in');
+
+  expect(listSentEvents()).toMatchObject([{ url: '/time/clock-in' }]);
 });
 
 it('offers a break in the 15th hour of a 16 h shift', async () => {

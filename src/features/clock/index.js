@@ -4,4 +4,4 @@ export { FailedEntries } from './components/FailedEntries';
 export { ConnectionBanner, UnsentEventsBanner } from './components/QueueBanners';
 export { TodayTimeline } from './components/TodayTimeline';
 export { useClockQueueSync, useFailedEntries, useFlushClockQueue } from './hooks/queueHooks';
-export { useClock, useClockStatus } from './hooks/useClock';
+export { useClock } from './hooks/useClock';

@@ -15,4 +15,5 @@ export {
   useEntryDefaultsQuery,
   useEntryQuery,
 } from './hooks/timeQueries';
+export { hasOverlap } from './lib/entryFlags';
 export { countElapsedMinutes, toTypedTimes } from './lib/entryTimes';

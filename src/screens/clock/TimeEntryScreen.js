@@ -2,6 +2,7 @@ import { getQueryStatus, QueryView, Screen, TopBar } from '../../components';
 import {
   EntryActions,
   EntryDetail,
+  hasOverlap,
   RecordPlaceholder,
   useEntryQuery,
   VoidEntryButton,
@@ -14,7 +15,11 @@ export function TimeEntryScreen({ route }) {
   return (
     <Screen
       isRefreshable
-      topBar={<TopBar title="Time entry">{entry?.canCorrect && <VoidEntryButton entry={entry} />}</TopBar>}
+      topBar={
+        <TopBar title="Time entry">
+          {entry?.canCorrect && !hasOverlap(entry) && <VoidEntryButton entry={entry} />}
+        </TopBar>
+      }
       footer={(entry?.canCorrect || entry?.canRequestAmendment) && <EntryActions entry={entry} />}
     >
       <QueryView query={entryQuery} placeholder={<RecordPlaceholder />}>

@@ -1,5 +1,5 @@
 import { Columns, ListPlaceholder, Placeholder, QueryView, Screen, TopBar } from '../../components';
-import { ClockButtons, UnsentEventsBanner, useClock, useClockStatus } from '../../features/clock';
+import { ClockButtons, UnsentEventsBanner, useClock } from '../../features/clock';
 import {
   DueTasks,
   LatestAnnouncement,
@@ -47,10 +47,9 @@ function MyWeekPlaceholder() {
 export function MyWeekScreen() {
   const myWeekQuery = useMyWeekQuery();
   const clock = useClock();
-  const { waitingCount } = useClockStatus();
 
   return (
-    <Screen isRefreshable showsOfflineNotice={waitingCount === 0} topBar={<GreetingBar />}>
+    <Screen isRefreshable showsOfflineNotice={clock.waitingCount === 0} topBar={<GreetingBar />}>
       <NextShiftHero shifts={myWeekQuery.data?.shifts} clock={clock}>
         <ClockButtons isOnHero />
       </NextShiftHero>

@@ -4,7 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 import { useIsOnline } from '../../../api/connectivity';
 import { selectClockEvents } from '../../../store/clockQueueSlice';
 import { useProfile } from '../../session';
-import { createClockStateQueryOptions } from '../lib/clockStateCache';
+import { createClockStateQueryOptions, setFallbackClockState } from '../lib/clockStateCache';
 import { createClockQueue } from '../lib/createClockQueue';
 import { groupFailedEvents } from '../lib/groupFailedEvents';
 import { startRetryLoop } from '../lib/startRetryLoop';
@@ -12,6 +12,8 @@ import { startRetryLoop } from '../lib/startRetryLoop';
 // A clock-in that has waited this long for its position or reason is sent without it.
 const INPUT_TIMEOUT_MS = 5 * 60_000;
 const FLUSH_TIMEOUT_MS = 5000;
+// The longest that the buttons wait for a clock state that has never loaded.
+const INITIAL_STATE_TIMEOUT_MS = 2000;
 
 const queuesByStore = new WeakMap();
 
@@ -50,12 +52,21 @@ export function useFailedEntries() {
 
 /** Sends the active membership's queue, and keeps its clock state cached for an offline cold start. */
 export function useClockQueueSync() {
+  const queryClient = useQueryClient();
   const queue = useClockQueue();
   const isOnline = useIsOnline();
   const { membershipId, waitingEvents, incompleteEvent } = useQueuedEvents();
   const lastEventId = waitingEvents.at(-1)?.eventId;
   const incompleteEventId = incompleteEvent?.eventId;
   useQuery(createClockStateQueryOptions(membershipId));
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setFallbackClockState(queryClient, membershipId),
+      INITIAL_STATE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [queryClient, membershipId]);
 
   useEffect(() => {
     if (!lastEventId || !isOnline) return undefined;

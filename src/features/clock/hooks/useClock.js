@@ -24,16 +24,10 @@ export function useClock() {
   return {
     ...summarizeClock({ entries, shifts: state.shifts }, { ...currentTime, utcOffsets }),
     query,
-    // Only the first request blocks the buttons; after it has failed they work without the state.
+    waitingCount: waitingEvents.length,
+    // Only the first request blocks the buttons, until it fails or `useClockQueueSync` sets an empty state.
     isLoading: !isRestored || (query.isPending && !query.isFetched),
     // A shift can be at a branch that is not one of the member's own.
     findBranch: (branchId) => [...branches, ...state.branches].find(({ id }) => id === branchId),
   };
-}
-
-/** `clockInTime` is the local `HH:mm` of the open entry, or null. */
-export function useClockStatus() {
-  const { status, workedMinutes, openEntry } = useClock();
-  const waitingCount = useQueuedEvents().waitingEvents.length;
-  return { status, workedMinutes, clockInTime: openEntry?.startTime ?? null, waitingCount };
 }

@@ -12,6 +12,13 @@ export const createClockStateQueryOptions = (membershipId) => ({
   queryFn: fetchClockState,
 });
 
+/** Has no effect on a loaded state. With `updatedAt: 0`, the empty state is stale and is not persisted. */
+export function setFallbackClockState(queryClient, membershipId) {
+  const queryKey = clockKeys.getState(membershipId);
+  if (!queryClient.getQueryData(queryKey))
+    queryClient.setQueryData(queryKey, EMPTY_CLOCK_STATE, { updatedAt: 0 });
+}
+
 /** Stores an acknowledged entry. A fetch in progress is cancelled, because it may predate the entry's change. */
 export async function setCachedEntry(queryClient, membershipId, entry) {
   const queryKey = clockKeys.getState(membershipId);

@@ -1,12 +1,11 @@
 import { toLocalDateTime } from '../../../lib/dates';
-import { countElapsedMinutes } from '../../timeEntries';
+import { countElapsedMinutes, hasOverlap } from '../../timeEntries';
 import { getRunningBreak } from './projectEntries';
 
 // The server's limit, repeated here so that an offline phone asks for the finish time too.
 const FORGOTTEN_CLOCK_OUT_MINUTES = 14 * 60;
 
-function countWorkedMinutes({ clockIn, clockOut, breaks, flags }, instantMs) {
-  if (flags.some(({ code }) => code === 'overlap')) return 0;
+function countWorkedMinutes({ clockIn, clockOut, breaks }, instantMs) {
   return breaks.reduce(
     (minutes, { start, end }) => minutes - countElapsedMinutes(start, end ?? instantMs),
     countElapsedMinutes(clockIn, clockOut ?? instantMs),
@@ -49,7 +48,9 @@ export function summarizeClock({ entries, shifts }, { instantMs, date, utcOffset
     nextShift: comingShifts[0],
     branchId: (timedEntry ?? shift)?.branchId,
     hasStarted: timedEntries.length > 0,
-    workedMinutes: timedEntries.reduce((sum, entry) => sum + countWorkedMinutes(entry, instantMs), 0),
+    workedMinutes: timedEntries
+      .filter((entry) => !hasOverlap(entry))
+      .reduce((sum, entry) => sum + countWorkedMinutes(entry, instantMs), 0),
     runningBreakMinutes: runningBreak ? countElapsedMinutes(runningBreak.start, instantMs) : 0,
     isOverdue: Boolean(openEntry) && isEntryOverdue(openEntry, shift, instantMs),
   };

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Button, ButtonRow, IconButton, showErrorToast, showToast } from '../../../components';
 import { useApproveEntriesMutation, useVoidEntryMutation } from '../hooks/timeQueries';
+import { hasOverlap } from '../lib/entryFlags';
 import { ReasonSheet } from './ReasonSheet';
 
 function getEditLabel({ canCorrect, status }) {
@@ -35,13 +36,15 @@ export function EntryActions({ entry }) {
       {entry.canApprove && (
         <Button icon={Check} label="Approve" isLoading={approveMutation.isPending} onPress={approveEntry} />
       )}
+      {entry.canCorrect && hasOverlap(entry) && <VoidEntryButton entry={entry} showsLabel />}
     </ButtonRow>
   );
 }
 
-export function VoidEntryButton({ entry }) {
+export function VoidEntryButton({ entry, showsLabel = false }) {
   const voidMutation = useVoidEntryMutation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const buttonProps = { icon: Trash, label: 'Remove entry', onPress: () => setIsConfirming(true) };
 
   async function voidEntry({ reason }) {
     await voidMutation.mutateAsync({ id: entry.id, reason });
@@ -50,7 +53,7 @@ export function VoidEntryButton({ entry }) {
 
   return (
     <>
-      <IconButton icon={Trash} label="Remove entry" onPress={() => setIsConfirming(true)} />
+      {showsLabel ? <Button variant="danger" {...buttonProps} /> : <IconButton {...buttonProps} />}
       {isConfirming && (
         <ReasonSheet
           memberName={entry.memberName}

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { Banner, SectionHeader } from '../../../components';
 import { formatTimeRange } from '../../../lib/dateFormats';
 import { formatHoursMinutes } from '../../../lib/numberFormats';
+import { hasOverlap } from '../lib/entryFlags';
 import { EntryFlags } from './EntryFlags';
 import { EntryHistory } from './EntryHistory';
 import { EntryMarks } from './EntryMarks';
@@ -18,9 +19,10 @@ function getStatusProps({ isVoided, needsReview, status }) {
   return status === 'open' ? { label: 'On shift', tone: 'success' } : { label: 'Recorded', tone: 'info' };
 }
 
-function getFigureProps({ status, startTime, workedMinutes, isVoided, flags }) {
+function getFigureProps(entry) {
+  const { status, startTime, workedMinutes, isVoided } = entry;
   if (status === 'open') return { value: startTime, label: 'start, no clock-out yet' };
-  const isCounted = !isVoided && flags.every(({ code }) => code !== 'overlap');
+  const isCounted = !isVoided && !hasOverlap(entry);
   return { value: formatHoursMinutes(workedMinutes), label: isCounted ? 'worked' : 'counted for pay' };
 }
 

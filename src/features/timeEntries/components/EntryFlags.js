@@ -16,7 +16,7 @@ const FLAG_DETAILS = {
   },
   forgottenClockOut: { icon: ClockAlert, text: 'The finish time has to be confirmed by a manager.' },
   memberRemoved: { icon: UserX, text: 'The finish time has to be set by a manager.' },
-  afterLock: { icon: Lock, text: 'Once approved, it is paid in the next open pay period.' },
+  afterLock: { icon: Lock, text: 'If approved, it is paid in the next open pay period.' },
 };
 
 export function EntryFlags({ entry }) {

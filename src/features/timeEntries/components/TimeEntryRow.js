@@ -37,10 +37,14 @@ function WorkedTotal({ entry }) {
   );
 }
 
-/** A timesheet row that opens its entry. `note` is added to the second line. */
+/** A timesheet row that opens its entry. `note` is a third line. */
 export function TimeEntryRow({ entry, note }) {
   const navigation = useNavigation();
   const hasTotal = entry.status !== 'open' && !entry.isVoided;
+  const details = joinDetails(
+    describeEntry(entry),
+    entry.lateMinutes > 0 && `${formatDuration(entry.lateMinutes)} late`,
+  );
 
   return (
     <ListRow
@@ -53,11 +57,7 @@ export function TimeEntryRow({ entry, note }) {
           {entry.isVoided ? <StatusLabel label="Removed" /> : <EntryMarks entry={entry} />}
         </>
       }
-      subtitle={joinDetails(
-        describeEntry(entry),
-        entry.lateMinutes > 0 && `${formatDuration(entry.lateMinutes)} late`,
-        note,
-      )}
+      subtitle={note ? `${details}\n${note}` : details}
       trailing={hasTotal && <WorkedTotal entry={entry} />}
       onPress={() => navigation.push('TimeEntry', { id: entry.id })}
     />

@@ -1,0 +1,1 @@
+export const hasOverlap = ({ flags }) => flags.some(({ code }) => code === 'overlap');
