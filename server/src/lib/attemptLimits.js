@@ -35,9 +35,10 @@ async function countAttempt({ limiter, key, maxFailures }) {
  * Call it outside a transaction.
  */
 export async function limitFailedAttempts(context, { action, account, address }, attempt) {
+  // The address is counted first, so that a blocked address cannot exhaust an account's attempts.
   const counters = [
-    createCounter(context, `${action}:account`, account, MAX_ACCOUNT_FAILURES),
     createCounter(context, `${action}:address`, address, MAX_ADDRESS_FAILURES),
+    createCounter(context, `${action}:account`, account, MAX_ACCOUNT_FAILURES),
   ];
   for (const counter of counters) await countAttempt(counter);
   const result = await attempt();
