@@ -17,6 +17,7 @@ export function buildMemberProfile(overrides) {
   return {
     ...buildMemberSummary(),
     roleId: 'role-staff',
+    isLinkable: false,
     branchNames: ['High Street'],
     joinedDate: '2025-05-12',
     removedDate: null,

@@ -38,6 +38,13 @@ it('hides the actions that the server does not allow', async () => {
   expect(screen.queryByRole('button', { name: /^(Edit|New terms|Remove from the team)$/ })).toBeNull();
 });
 
+it('refers to an Owner when the user cannot issue a personal code', async () => {
+  await renderProfile({ member: buildMemberProfile({ hasAccount: false, isLinkable: true }) });
+
+  expect(await screen.findByText('An Owner can invite them.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Invite' })).toBeNull();
+});
+
 it('saves a role label that was typed but not yet added', async () => {
   await renderProfile();
   await pressButton('Edit');

@@ -47,13 +47,23 @@ describe('PUT /account', () => {
   });
 
   it('changes the email that signs in', async () => {
-    await putAccount({ email: 'Thomas@Example.com' });
+    await putAccount({ email: 'Thomas@Example.com', currentPassword: USER_PASSWORD });
 
     expect((await signInUser('thomas@example.com', USER_PASSWORD)).status).toBe(200);
   });
 
+  it.each([undefined, 'incorrect'])(
+    'returns 400 for a new email when currentPassword is %s',
+    async (currentPassword) => {
+      expect(await putAccount({ email: 'tom.hale@example.com', currentPassword })).toMatchObject({
+        status: 400,
+        body: { fieldErrors: { currentPassword: "That password isn't right." } },
+      });
+    },
+  );
+
   it("returns 409 for another account's email", async () => {
-    expect(await putAccount({ email: team.owner.email })).toMatchObject({
+    expect(await putAccount({ email: team.owner.email, currentPassword: USER_PASSWORD })).toMatchObject({
       status: 409,
       body: { code: 'email_taken' },
     });

@@ -62,10 +62,11 @@ it('deletes only one of two Owners who ask concurrently', async () => {
   expect(responses.map(({ status }) => status).sort()).toEqual([204, 409]);
 });
 
-describe('when the Owner is the only active member', () => {
+describe('when the Owner is the only active member with an account', () => {
   beforeEach(async () => {
     await team.manager.client.delete('/account/membership');
     await team.staff.client.delete('/account/membership');
+    await createMember(team, { userId: null, linkedAt: null });
   });
 
   it('deletes the account', async () => {

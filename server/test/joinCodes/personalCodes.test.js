@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { memberships } from '../../src/db/schema/memberships.js';
 import { createJoinCode, redeemJoinCode } from '../factories/joinCodes.js';
-import { createMember, createTeam } from '../factories/teams.js';
+import { createBranch, createMember, createTeam } from '../factories/teams.js';
 import { createSignedInUser } from '../factories/users.js';
 import { setUpServer } from '../support/setUpServer.js';
 
@@ -15,9 +15,13 @@ beforeEach(async () => {
   member = await createMember(team, { userId: null, linkedAt: null });
 });
 
-const postPersonalCode = () => team.manager.client.post(`/members/${member.id}/personal-code`);
+const postPersonalCode = (issuer = team.manager) => issuer.client.post(`/members/${member.id}/personal-code`);
 const updateMembership = ({ id }, values) =>
   server.db.update(memberships).set(values).where(eq(memberships.id, id));
+
+async function addMemberToOtherBranch() {
+  await updateMembership(member, { branchIds: [team.branch.id, (await createBranch(team)).id] });
+}
 
 describe('POST /members/:id/personal-code', () => {
   it('returns the same code while it is active', async () => {
@@ -46,6 +50,24 @@ describe('POST /members/:id/personal-code', () => {
     await updateMembership(member, { roleId: team.roles.owner.id });
 
     expect((await postPersonalCode()).status).toBe(403);
+  });
+
+  it('returns 403 for a member who also works at a branch that the caller cannot access', async () => {
+    await addMemberToOtherBranch();
+
+    expect((await postPersonalCode()).status).toBe(403);
+  });
+
+  it('returns a code to org.admin for a member of several branches', async () => {
+    await addMemberToOtherBranch();
+
+    expect((await postPersonalCode(team.owner)).body.status).toBe('active');
+  });
+
+  it("returns 403 for a caller who cannot read the member's pay", async () => {
+    const editor = await createMember(team, { permissions: ['staff.view', 'rota.edit'] });
+
+    expect((await postPersonalCode(editor)).status).toBe(403);
   });
 });
 
@@ -87,6 +109,8 @@ describe('POST /join-codes/redeem', () => {
     ['the code is revoked', () => team.manager.client.delete(`/members/${member.id}/personal-code`)],
     ['the member is removed', () => updateMembership(member, { status: 'removed' })],
     ["the member's role changes", () => updateMembership(member, { roleId: team.roles.owner.id })],
+    ['the member gains a branch that the issuer lacks', addMemberToOtherBranch],
+    ['the issuer is demoted', () => updateMembership(team.manager, { roleId: team.roles.staff.id })],
     ['the issuer is removed', () => updateMembership(team.manager, { status: 'removed' })],
   ])('returns 404 after %s', async (_description, applyChange) => {
     await applyChange();

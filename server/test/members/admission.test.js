@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { resolveAuthSession } from '../../src/modules/auth/resolveAuthSession.js';
 import { listJoinRequestActions } from '../../src/modules/members/memberActions.js';
-import { createMember, createTeam } from '../factories/teams.js';
+import { createJoinCode, redeemJoinCode } from '../factories/joinCodes.js';
+import { createBranch, createMember, createTeam } from '../factories/teams.js';
+import { getActor } from '../support/actors.js';
 import { listMemberNotifications } from '../support/inbox.js';
 import { setUpServer } from '../support/setUpServer.js';
 
@@ -67,12 +68,44 @@ describe('POST /members/:id/decline', () => {
 
     expect(await findInDirectory(formerMember)).toMatchObject({ status: 'removed' });
   });
+
+  it("restores the branches of a former member who entered another branch's code", async () => {
+    const otherBranch = await createBranch(team);
+    await postDecision(team.staff, 'remove');
+    await redeemJoinCode(team.staff, await createJoinCode(team, { branchId: otherBranch.id }));
+
+    await team.owner.client.post(`/members/${team.staff.id}/decline`);
+
+    expect(await findInDirectory(team.staff)).toMatchObject({ branchIds: [team.branch.id] });
+  });
+});
+
+describe('POST /members/:id/reinstate', () => {
+  it('restores access with the same membership and role', async () => {
+    await team.owner.client.post(`/members/${team.manager.id}/remove`);
+
+    await team.owner.client.post(`/members/${team.manager.id}/reinstate`);
+
+    expect((await team.manager.client.get('/me')).body.membership).toMatchObject({
+      id: team.manager.id,
+      status: 'active',
+      roleName: 'Manager',
+    });
+  });
+
+  it('returns 403 when the member also has a branch that the caller cannot access', async () => {
+    const branchIds = [team.branch.id, (await createBranch(team)).id];
+    const areaManager = await createMember(team, { role: 'manager', branchIds });
+    await team.owner.client.post(`/members/${areaManager.id}/remove`);
+
+    expect((await postDecision(areaManager, 'reinstate')).status).toBe(403);
+  });
 });
 
 describe('listJoinRequestActions', () => {
   it('lists only the applicants whom the actor can admit', async () => {
     await createMember(team, { status: 'pending', role: 'owner' });
-    const { actor } = await resolveAuthSession(server.context, team.manager.tokens.accessToken);
+    const actor = await getActor(server, team.manager);
 
     const actions = await listJoinRequestActions(server.context, actor, actor.branchIds);
 

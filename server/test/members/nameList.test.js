@@ -55,6 +55,13 @@ describe('parseNameList', () => {
     expect(parseNameList('Mary Jane\tSmith\nTom\tHale', []).names).toEqual(['Mary Jane Smith', 'Tom Hale']);
   });
 
+  it('reads only the surname column when no heading names another part of the name', () => {
+    expect(parseNameList('Job\tSurname\nDispenser\tHale\nCounter\tCarter', []).names).toEqual([
+      'Hale',
+      'Carter',
+    ]);
+  });
+
   it('skips a duplicate that differs in case and accents, and reports both line numbers', () => {
     expect(parseNameList('Zoë Carter\n\nZOE CARTER', [])).toEqual({
       names: ['Zoë Carter'],

@@ -113,6 +113,14 @@ describe('PUT /members/:id/access', () => {
     });
   });
 
+  it('keeps the first branch first when the request lists it last', async () => {
+    const branch = await createBranch(team);
+
+    const response = await putAccess(team.owner, team.staff, 'staff', [branch.id, team.branch.id]);
+
+    expect(response.body.branchIds).toEqual([team.branch.id, branch.id]);
+  });
+
   it('returns 403 for a role with a flag that the caller lacks', async () => {
     const administrator = await createMember(team, { permissions: ['org.admin'] });
 

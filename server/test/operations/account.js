@@ -4,7 +4,12 @@ import { USER_PASSWORD } from '../factories/users.js';
 export default {
   updateAccount: {
     buildRequest: () => ({
-      body: { name: 'Olivia Hart', email: `${randomUUID()}@example.com`, phone: '07700 900123' },
+      body: {
+        name: 'Olivia Hart',
+        email: `${randomUUID()}@example.com`,
+        phone: '07700 900123',
+        currentPassword: USER_PASSWORD,
+      },
     }),
   },
   changePassword: {

@@ -20,8 +20,8 @@ import { useProfile } from '../../features/session';
 
 export function AccountScreen({ navigation }) {
   const { user, membership } = useProfile();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
 
   return (
     <Screen topBar={<TopBar title="Account" />}>
@@ -45,14 +45,14 @@ export function AccountScreen({ navigation }) {
           variant="tinted"
           icon={Pencil}
           label="Edit details"
-          onPress={() => setOpenSheet('details')}
+          onPress={() => setOpenSheetName('details')}
         />
       </Card>
       <RowGroup>
         <ListRow
           title="Change password"
           leading={<IconTile icon={KeyRound} tone="violet" size={36} />}
-          onPress={() => setOpenSheet('password')}
+          onPress={() => setOpenSheetName('password')}
         />
         <ListRow
           title="Your data"
@@ -65,12 +65,12 @@ export function AccountScreen({ navigation }) {
           title="Delete account"
           titleColor="danger"
           leading={<IconTile icon={Trash} tone="danger" size={36} />}
-          onPress={() => setOpenSheet('deletion')}
+          onPress={() => setOpenSheetName('deletion')}
         />
       </RowGroup>
-      {openSheet === 'details' && <AccountDetailsSheet onClose={closeSheet} />}
-      {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
-      {openSheet === 'deletion' && <DeleteAccountSheet onClose={closeSheet} />}
+      {openSheetName === 'details' && <AccountDetailsSheet onClose={closeSheet} />}
+      {openSheetName === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
+      {openSheetName === 'deletion' && <DeleteAccountSheet onClose={closeSheet} />}
     </Screen>
   );
 }

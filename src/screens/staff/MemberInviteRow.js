@@ -10,9 +10,17 @@ export function MemberInviteRow({ member }) {
       <RowGroup>
         <ListRow
           title="Not using the app yet"
-          subtitle="Their own code links them to this profile."
+          subtitle={
+            member.canIssuePersonalCode
+              ? 'Their own code links them to this profile.'
+              : 'An Owner can invite them.'
+          }
           leading={<IconTile icon={Smartphone} />}
-          action={<Button isCompact variant="tinted" label="Invite" onPress={() => setIsOpen(true)} />}
+          action={
+            member.canIssuePersonalCode && (
+              <Button isCompact variant="tinted" label="Invite" onPress={() => setIsOpen(true)} />
+            )
+          }
         />
       </RowGroup>
       {isOpen && <PersonalCodeSheet member={member} onClose={() => setIsOpen(false)} />}

@@ -49,7 +49,7 @@ function MemberProfile({ member, isOwn }) {
     <>
       <MemberHero member={member} isOwn={isOwn} />
       {member.status !== 'active' && <MemberStatusCard member={member} />}
-      {member.canIssuePersonalCode && <MemberInviteRow member={member} />}
+      {member.isLinkable && <MemberInviteRow member={member} />}
       {hasBeenActive && !isOwn && <MemberRecordLinks membershipId={member.id} />}
       {showsRecords && <MemberStatistics membershipId={member.id} />}
       {member.details && <DetailsSection member={member} isOwn={isOwn} />}

@@ -43,6 +43,8 @@ export const memberships = pgTable(
     // When the user last switched to this membership. Sign-in selects the most recent one.
     selectedAt: defineInstantColumn(),
     removedAt: defineInstantColumn(),
+    // Set during a request to rejoin, when `branchIds` holds the branch of the join code.
+    formerBranchIds: uuid().array(),
   },
   (table) => [
     unique('memberships_unique_user').on(table.userId, table.orgId),

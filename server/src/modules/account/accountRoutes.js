@@ -21,7 +21,7 @@ export function registerAccountRoutes(router, context) {
       responses: { 200: profileSchema },
     }),
     async (req, res) => {
-      res.json(await updateAccount(context, req.authSession, req.input.body));
+      res.json(await updateAccount(context, req.authSession, req.input.body, req.ip));
     },
   );
 

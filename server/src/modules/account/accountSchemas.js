@@ -4,7 +4,12 @@ import { newPasswordSchema, passwordSchema } from '../auth/authSchemas.js';
 import { phoneSchema } from '../members/memberSchemas.js';
 
 export const accountBodySchema = z
-  .object({ name: nameSchema, email: emailSchema, phone: phoneSchema })
+  .object({
+    name: nameSchema,
+    email: emailSchema,
+    phone: phoneSchema,
+    currentPassword: passwordSchema.optional().meta({ description: 'Required when `email` changes.' }),
+  })
   .meta({ id: 'AccountBody' });
 
 export const passwordChangeBodySchema = z

@@ -4,10 +4,11 @@ import { memberships } from '../../db/schema/memberships.js';
 import { users } from '../../db/schema/users.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createConflictError, createNotFoundError } from '../../lib/errors.js';
-import { broadcastToManagers, broadcastToMembers } from '../liveUpdates/broadcasts.js';
+import { broadcastToMembers, broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { endMembership } from '../members/removalService.js';
 import { getProfile } from '../profile/profileService.js';
-import { activateMembership, listCurrentMemberships, lockUser } from './userMemberships.js';
+import { requireCurrentPassword } from './passwordService.js';
+import { listCurrentMemberships, lockUser, switchSessionMembership } from './userMemberships.js';
 
 function createEmailTakenError() {
   const message = 'Another account uses that email.';
@@ -21,7 +22,7 @@ async function getCurrentMembership(context, userId, membershipId) {
 }
 
 /** The email, and a changed name, reach every current membership. The phone belongs to the active one alone. */
-export function updateAccount(context, authSession, { name, email, phone }) {
+function saveAccount(context, authSession, { name, email, phone }) {
   return runTransaction(context, async (tx) => {
     const user = await lockUser(tx, authSession.userId);
     await mapConstraintErrors(tx.db.update(users).set({ name, email }).where(eq(users.id, user.id)), {
@@ -37,17 +38,25 @@ export function updateAccount(context, authSession, { name, email, phone }) {
           ...(id === authSession.membershipId && { phone }),
         })
         .where(eq(memberships.id, id));
-      broadcastToManagers(tx, orgId, ['members'], [id]);
+      broadcastToOrganisation(tx, orgId, ['members']);
       broadcastToMembers(tx, [id], ['profile']);
     }
     return getProfile(tx, authSession);
   });
 }
 
+/** The email is half of the credentials, so changing it needs the password. */
+export async function updateAccount(context, authSession, { currentPassword = '', ...values }, address) {
+  const [user] = await context.db.select().from(users).where(eq(users.id, authSession.userId));
+  if (values.email !== user?.email)
+    await requireCurrentPassword(context, authSession, currentPassword, address);
+  return saveAccount(context, authSession, values);
+}
+
 export function switchMembership(context, authSession, membershipId) {
   return runTransaction(context, async (tx) => {
     const membership = await getCurrentMembership(tx, authSession.userId, membershipId);
-    return activateMembership(tx, authSession, membership.id);
+    return switchSessionMembership(tx, authSession, membership.id);
   });
 }
 
@@ -55,6 +64,6 @@ export function switchMembership(context, authSession, membershipId) {
 export function leaveOrganisation(context, authSession) {
   return runTransaction(context, async (tx) => {
     await endMembership(tx, await getCurrentMembership(tx, authSession.userId, authSession.membershipId));
-    return activateMembership(tx, authSession, null);
+    return switchSessionMembership(tx, authSession, null);
   });
 }

@@ -7,27 +7,28 @@ import { users } from '../../db/schema/users.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createConflictError } from '../../lib/errors.js';
 import { revokeAuthSessions } from '../auth/authSessionService.js';
-import { lockMemberAndOwners } from '../members/ownerLocks.js';
+import { canSignIn, lockMemberAndOwners } from '../members/ownerLocks.js';
 import { applyRemoval } from '../members/removalService.js';
 import { requireCurrentPassword } from './passwordService.js';
 import { listCurrentMemberships, lockUser } from './userMemberships.js';
 
-/** Nobody can run an organisation after its last Owner, so it must have no active member and gain none. */
+/** An organisation without an Owner cannot be administered, so no other login may have or gain access to it. */
 async function closeOrganisation(tx, { id: ownerId, orgId }) {
   const otherMembers = await tx.db
     .select()
     .from(memberships)
     .where(and(eq(memberships.orgId, orgId), ne(memberships.id, ownerId), ne(memberships.status, 'removed')));
 
-  if (otherMembers.some(({ status }) => status === 'active')) {
+  if (otherMembers.some(canSignIn)) {
     const [{ name }] = await tx.db.select().from(organisations).where(eq(organisations.id, orgId));
     throw createConflictError(
       'last_owner',
-      `You're the only Owner of ${name}. In Team, make someone else an Owner or remove everyone else first.`,
+      `You're the only Owner of ${name}. In Team, first make someone else an Owner, or remove everyone who has an account.`,
     );
   }
   await tx.db.delete(joinCodes).where(eq(joinCodes.orgId, orgId));
-  for (const pendingMember of otherMembers) await applyRemoval(tx, pendingMember);
+  const applicants = otherMembers.filter(({ status }) => status === 'pending');
+  for (const applicant of applicants) await applyRemoval(tx, applicant);
 }
 
 /** Deletes the login and its contact details. Each membership keeps its name and records for payroll. */

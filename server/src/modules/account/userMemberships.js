@@ -40,6 +40,6 @@ export async function insertUserMembership(tx, user, values) {
 }
 
 /** Switches the session to `membershipId`, or to no membership for null, and returns the new profile. */
-export async function activateMembership(tx, authSession, membershipId) {
+export async function switchSessionMembership(tx, authSession, membershipId) {
   return getProfile(tx, await setActiveMembership(tx, authSession, membershipId));
 }

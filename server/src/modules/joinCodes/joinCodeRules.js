@@ -1,18 +1,22 @@
+import { canIssuePersonalCode, isLinkable, isOwnerRole } from '../members/memberAccess.js';
 import { canGrantRole } from '../roles/roleRules.js';
 
-const NO_ACCESS = { permissions: [], isOwner: false };
-
-function canCreatorGrantRole({ creator, creatorRole, role }) {
-  const grantor = { permissions: creatorRole.permissions, isOwner: creatorRole.preset === 'owner' };
-  return canGrantRole(creator.status === 'active' ? grantor : NO_ACCESS, role);
+function buildGrantor({ creator, creatorRole }) {
+  const isActive = creator.status === 'active';
+  return {
+    branchIds: creator.branchIds,
+    permissions: isActive ? creatorRole.permissions : [],
+    isOwner: isActive && isOwnerRole(creatorRole),
+  };
 }
 
-/** Only an active membership that never had a login can be linked to one. */
-export const isLinkable = (member) => member.status === 'active' && member.linkedAt === null;
-
-function hasValidTarget({ branch, member, creator, role }) {
-  if (branch) return branch.archivedAt === null;
-  return isLinkable(member) && member.roleId === role.id && creator.status === 'active';
+function isStillPermitted(joinCode) {
+  const { branch, member, role } = joinCode;
+  const grantor = buildGrantor(joinCode);
+  if (branch) return branch.archivedAt === null && canGrantRole(grantor, role);
+  return (
+    isLinkable(member) && member.roleId === role.id && canIssuePersonalCode(grantor, { ...member, role })
+  );
 }
 
 /**
@@ -24,5 +28,5 @@ function hasValidTarget({ branch, member, creator, role }) {
  */
 export function getJoinCodeStatus(joinCode, currentTime) {
   if (joinCode.expiresAt && joinCode.expiresAt <= currentTime) return 'expired';
-  return hasValidTarget(joinCode) && canCreatorGrantRole(joinCode) ? 'active' : 'suspended';
+  return isStillPermitted(joinCode) ? 'active' : 'suspended';
 }

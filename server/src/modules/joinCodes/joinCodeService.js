@@ -3,18 +3,18 @@ import { lockMemberships } from '../../db/locks.js';
 import { isAfterCursor, selectPage } from '../../db/pagination.js';
 import { joinCodes } from '../../db/schema/joinCodes.js';
 import { runTransaction } from '../../db/transaction.js';
-import { createConflictError, createNotFoundError } from '../../lib/errors.js';
+import { createConflictError, createForbiddenError, createNotFoundError } from '../../lib/errors.js';
 import { generateCode } from '../../lib/secretTokens.js';
 import { addMinutes, toLocalDateTime } from '../../lib/timeZones.js';
-import { getBranch } from '../branches/branchLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
-import { requireManageableMember } from '../members/memberAccess.js';
+import { canIssuePersonalCode, isLinkable, requireManageableMember } from '../members/memberAccess.js';
+import { requireAssignableBranches } from '../members/memberBranches.js';
 import { getMemberWithRole } from '../members/memberLookup.js';
 import { getRole } from '../roles/roleLookup.js';
 import { requireGrantableRole } from '../roles/roleRules.js';
 import { listRoles } from '../roles/roleService.js';
 import { findActiveJoinCode, selectJoinCodes } from './joinCodeLookup.js';
-import { getJoinCodeStatus, isLinkable } from './joinCodeRules.js';
+import { getJoinCodeStatus } from './joinCodeRules.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 const PERSONAL_CODE_LIFETIME_DAYS = 7;
@@ -78,8 +78,7 @@ export async function listJoinCodes(context, actor, cursor) {
 
 export function createJoinCode(context, actor, values) {
   return runTransaction(context, async (tx) => {
-    const branch = await getBranch(tx, actor, values.branchId);
-    if (branch.archivedAt) throw createConflictError('branch_archived', `${branch.name} is archived.`);
+    await requireAssignableBranches(tx, actor, [values.branchId]);
     requireGrantableRole(actor, await getRole(tx, actor, values.roleId));
 
     broadcastToManagers(tx, actor.orgId, ['joinCodes']);
@@ -100,6 +99,11 @@ export function issuePersonalCode(context, actor, membershipId) {
   return runTransaction(context, async (tx) => {
     await lockMemberships(tx, [membershipId]);
     const member = await getManageableMember(tx, actor, membershipId);
+    if (!canIssuePersonalCode(actor, member)) {
+      throw createForbiddenError(
+        "The code would show pay or a branch that you can't see. Ask an Owner to invite them.",
+      );
+    }
     if (!isLinkable(member)) {
       throw createConflictError(
         'member_not_linkable',

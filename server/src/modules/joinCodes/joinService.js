@@ -6,7 +6,7 @@ import { memberships } from '../../db/schema/memberships.js';
 import { runTransaction } from '../../db/transaction.js';
 import { limitFailedAttempts } from '../../lib/attemptLimits.js';
 import { ApiError, createConflictError } from '../../lib/errors.js';
-import { activateMembership, insertUserMembership, lockUser } from '../account/userMemberships.js';
+import { insertUserMembership, lockUser, switchSessionMembership } from '../account/userMemberships.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { listPermissionHolderIds } from '../members/memberLookup.js';
 import { applyRemoval } from '../members/removalService.js';
@@ -71,7 +71,12 @@ function redeemSharedCode(tx, user, { orgId, roleId, branchId, autoApprove }, ex
     return insertUserMembership(tx, user, { ...access, orgId, status: autoApprove ? 'active' : 'pending' });
   }
   if (existingMembership.status !== 'removed') throw createAlreadyMemberError();
-  return updateMembership(tx, existingMembership.id, { ...access, status: 'pending', email: user.email });
+  return updateMembership(tx, existingMembership.id, {
+    ...access,
+    status: 'pending',
+    email: user.email,
+    formerBranchIds: existingMembership.branchIds,
+  });
 }
 
 function buildJoinMessage(member, { branch, role }) {
@@ -117,7 +122,7 @@ function redeemJoinCode(context, authSession, code) {
     const member = await redeemCode(tx, user, joinCode, existingMembership);
     await notifyManagers(tx, member, joinCode);
     broadcastToOrganisation(tx, member.orgId, ['members']);
-    return activateMembership(tx, authSession, member.id);
+    return switchSessionMembership(tx, authSession, member.id);
   });
 }
 

@@ -2,11 +2,11 @@
 import { eq } from 'drizzle-orm';
 import { memberships } from '../../db/schema/memberships.js';
 import { runTransaction } from '../../db/transaction.js';
-import { createConflictError } from '../../lib/errors.js';
+import { createConflictError, createForbiddenError } from '../../lib/errors.js';
 import { getFirstName } from '../../lib/formatting.js';
 import { broadcastToOrganisation, disconnectMembers } from '../liveUpdates/broadcasts.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
-import { requireManageableMember } from './memberAccess.js';
+import { canGrantMembership, requireManageableMember } from './memberAccess.js';
 import { lockMemberAndOwners } from './ownerLocks.js';
 import { endMembership } from './removalService.js';
 
@@ -19,7 +19,7 @@ const STATUS_DESCRIPTIONS = {
 async function activateMembership(tx, member, actor) {
   await tx.db
     .update(memberships)
-    .set({ status: 'active', removedAt: null })
+    .set({ status: 'active', removedAt: null, formerBranchIds: null })
     .where(eq(memberships.id, member.id));
   await notifyMembers(tx, [
     {
@@ -39,6 +39,11 @@ function restoreMembership(tx, member, actor) {
     throw createConflictError(
       'never_admitted',
       `${member.name} was never on the team, so they need to ask to join again.`,
+    );
+  }
+  if (!canGrantMembership(actor, member)) {
+    throw createForbiddenError(
+      `${member.name} also worked at a branch that isn't yours. Ask an Owner to reinstate them.`,
     );
   }
   return activateMembership(tx, member, actor);

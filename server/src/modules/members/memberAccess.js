@@ -34,6 +34,18 @@ export function requireManageableMember(actor, member) {
   requireChangeableMember(actor, member);
 }
 
+/** Whether `grantor` holds the flags of `member` at every one of the member's branches. */
+export const canGrantMembership = (grantor, member) =>
+  canGrantRole(grantor, member.role) &&
+  member.branchIds.every((branchId) => canManageStaff(grantor, [branchId]));
+
+/** Only an active membership that never had a login can be linked to one. */
+export const isLinkable = (member) => member.status === 'active' && member.linkedAt === null;
+
+/** The issuer can redeem the code with a second account, and would then read the member's pay as their own. */
+export const canIssuePersonalCode = (issuer, member) =>
+  canGrantMembership(issuer, member) && hasPermission(issuer, 'reports.view');
+
 export const canEditContracts = (actor, member) =>
   canManageMember(actor, member) && canDecideForMember(actor, 'staff.view', member);
 

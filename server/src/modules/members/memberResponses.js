@@ -2,7 +2,14 @@
 import { canViewMemberRecords, hasPermission } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
 import { canGrantRole } from '../roles/roleRules.js';
-import { canManageMember, canOpenProfile, isOwnerRole } from './memberAccess.js';
+import {
+  canGrantMembership,
+  canIssuePersonalCode,
+  canManageMember,
+  canOpenProfile,
+  isLinkable,
+  isOwnerRole,
+} from './memberAccess.js';
 
 const nameCollator = new Intl.Collator('en-GB');
 
@@ -32,8 +39,9 @@ function listAllowedActions(actor, member) {
     canEditDetails: canManage,
     canEditAccess: hasPermission(actor, 'org.admin') && canGrantRole(actor, member.role),
     canRemove: canManage && isActive && member.id !== actor.membershipId,
-    canReinstate: canManage && member.status === 'removed' && member.removedAt !== null,
-    canIssuePersonalCode: canManage && isActive && member.linkedAt === null,
+    canReinstate:
+      canGrantMembership(actor, member) && member.status === 'removed' && member.removedAt !== null,
+    canIssuePersonalCode: isLinkable(member) && canIssuePersonalCode(actor, member),
     canIssueResetCode: actor.isOwner && isActive && member.userId !== null && !isOwnerRole(member.role),
   };
 }
@@ -46,6 +54,7 @@ export function describeProfile(actor, member, branches) {
     ...summarizeMember(actor, member),
     ...listAllowedActions(actor, member),
     roleId: member.roleId,
+    isLinkable: isLinkable(member),
     branchNames: branches.filter(({ id }) => member.branchIds.includes(id)).map(({ name }) => name),
     joinedDate: toLocalDate(member.createdAt, timezone),
     removedDate: member.removedAt && toLocalDate(member.removedAt, timezone),

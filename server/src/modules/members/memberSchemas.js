@@ -90,6 +90,7 @@ const personalDetailsSchema = z.object({
 export const memberProfileSchema = memberSummarySchema
   .extend({
     roleId: idSchema,
+    isLinkable: z.boolean().meta({ description: 'Whether the member is active and has never had a login.' }),
     branchNames: z.array(z.string()),
     joinedDate: dateSchema,
     removedDate: dateSchema.nullable(),

@@ -67,13 +67,15 @@ export function updateMemberAccess(context, actor, membershipId, { roleId, branc
     const role = await getRole(tx, actor, roleId);
     requireGrantableRole(actor, role);
     if (!isOwnerRole(role)) requireOtherOwner(member);
-    await requireAssignableBranches(
-      tx,
-      actor,
-      branchIds.filter((branchId) => !member.branchIds.includes(branchId)),
-    );
+    const addedBranchIds = branchIds.filter((branchId) => !member.branchIds.includes(branchId));
+    await requireAssignableBranches(tx, actor, addedBranchIds);
 
-    await tx.db.update(memberships).set({ roleId, branchIds }).where(eq(memberships.id, member.id));
+    // Payroll lists leave and expenses at the first branch, so the stored order is preserved.
+    const retainedBranchIds = member.branchIds.filter((branchId) => branchIds.includes(branchId));
+    await tx.db
+      .update(memberships)
+      .set({ roleId, branchIds: [...retainedBranchIds, ...addedBranchIds] })
+      .where(eq(memberships.id, member.id));
     broadcastToOrganisation(tx, actor.orgId, ['members']);
     disconnectMembers(tx, [member.id]);
     return getMemberProfile(tx, actor, member.id);

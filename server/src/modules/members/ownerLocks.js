@@ -5,7 +5,7 @@ import { createConflictError } from '../../lib/errors.js';
 import { isOwnerRole } from './memberAccess.js';
 import { getMemberWithRole } from './memberLookup.js';
 
-const canSignIn = ({ status, userId }) => status === 'active' && userId !== null;
+export const canSignIn = ({ status, userId }) => status === 'active' && userId !== null;
 
 /**
  * Locks a member together with every Owner, so that two concurrent requests cannot each remove or demote

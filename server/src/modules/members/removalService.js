@@ -25,7 +25,11 @@ async function openFutureShifts(tx, member) {
 export async function applyRemoval(tx, member) {
   // `removedAt` records the end of an active membership, so a declined applicant is not former staff.
   const removedAt = member.status === 'active' ? tx.getCurrentTime() : member.removedAt;
-  await tx.db.update(memberships).set({ status: 'removed', removedAt }).where(eq(memberships.id, member.id));
+  const branchIds = member.formerBranchIds ?? member.branchIds;
+  await tx.db
+    .update(memberships)
+    .set({ status: 'removed', removedAt, branchIds, formerBranchIds: null })
+    .where(eq(memberships.id, member.id));
 
   await openFutureShifts(tx, member);
   await cancelPendingLeave(tx, member);

@@ -5,7 +5,7 @@ import { publishedShifts, shifts } from '../../db/schema/rota.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createConflictError, createValidationError } from '../../lib/errors.js';
-import { activateMembership, insertUserMembership, lockUser } from '../account/userMemberships.js';
+import { insertUserMembership, lockUser, switchSessionMembership } from '../account/userMemberships.js';
 import { recountOrganisationLeave } from '../leave/regionChange.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { PRESET_ROLES } from '../roles/presetRoles.js';
@@ -50,7 +50,7 @@ export async function createOrganisation(context, authSession, { branch, ...valu
       branchIds: [firstBranch.id],
       status: 'active',
     });
-    return activateMembership(tx, authSession, membership.id);
+    return switchSessionMembership(tx, authSession, membership.id);
   });
 }
 

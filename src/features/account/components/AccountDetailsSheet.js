@@ -1,18 +1,24 @@
-import { useForm } from 'react-hook-form';
-import { EmailField, FormSheet, showToast, TextField } from '../../../components';
+import { useForm, useWatch } from 'react-hook-form';
+import { EmailField, FormSheet, PasswordField, showToast, TextField } from '../../../components';
 import { useProfile } from '../../session';
 import { useSaveAccountMutation } from '../hooks/accountMutations';
 
 export function AccountDetailsSheet({ onClose }) {
   const { user, membership, organisation } = useProfile();
   const form = useForm({
-    defaultValues: { name: user.name, email: user.email, phone: membership?.phone ?? '' },
+    defaultValues: {
+      name: user.name,
+      email: user.email,
+      phone: membership?.phone ?? '',
+      currentPassword: '',
+    },
   });
   const saveMutation = useSaveAccountMutation();
   const { control } = form;
+  const hasNewEmail = useWatch({ control, name: 'email' }).trim().toLowerCase() !== user.email;
 
-  async function saveAccount(values) {
-    await saveMutation.mutateAsync(values);
+  async function saveAccount({ currentPassword, ...values }) {
+    await saveMutation.mutateAsync({ ...values, ...(hasNewEmail && { currentPassword }) });
     showToast('Details saved');
   }
 
@@ -34,6 +40,9 @@ export function AccountDetailsSheet({ onClose }) {
         returnKeyType="next"
       />
       <EmailField control={control} name="email" hint="You sign in with this." />
+      {hasNewEmail && (
+        <PasswordField control={control} name="currentPassword" hint="Needed to change your email." />
+      )}
       {membership && (
         <TextField
           control={control}

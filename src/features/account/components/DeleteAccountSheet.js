@@ -1,9 +1,11 @@
 import { useForm } from 'react-hook-form';
-import { AppText, FormSheet, PasswordField, showToast } from '../../../components';
+import { AppText, Banner, FormSheet, PasswordField, showToast } from '../../../components';
 import { UnsentEventsBanner } from '../../clock';
+import { useProfile } from '../../session';
 import { useDeleteAccountMutation } from '../hooks/accountMutations';
 
 export function DeleteAccountSheet({ onClose }) {
+  const { membership } = useProfile();
   const form = useForm({ defaultValues: { currentPassword: '' } });
   const deleteMutation = useDeleteAccountMutation();
 
@@ -29,6 +31,12 @@ export function DeleteAccountSheet({ onClose }) {
       <AppText color="textMuted">
         Your employers keep your name and work records, such as hours, leave and documents, for payroll.
       </AppText>
+      {membership?.isOwner && (
+        <Banner
+          tone="warning"
+          message="If you're the only Owner, your organisation closes too. Export any payroll you need first."
+        />
+      )}
       <PasswordField control={form.control} name="currentPassword" />
     </FormSheet>
   );

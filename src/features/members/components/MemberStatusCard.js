@@ -7,7 +7,7 @@ import { formatList, getFirstName } from '../../../lib/textFormats';
 import { useReinstateMemberMutation } from '../hooks/memberQueries';
 import { JoinDecisionButtons } from './JoinDecisionButtons';
 
-function describeStatus({ status, removedDate }) {
+function describeStatus({ status, removedDate, canReinstate }) {
   if (status === 'pending') {
     return {
       title: removedDate ? 'Asking to rejoin' : 'Asking to join',
@@ -17,7 +17,9 @@ function describeStatus({ status, removedDate }) {
   if (!removedDate) return { title: "Didn't join", message: 'Their request was declined or withdrawn.' };
   return {
     title: `Left on ${formatDateWithYear(removedDate)}`,
-    message: 'Their hours and expenses are kept for payroll.',
+    message: canReinstate
+      ? 'Their hours and expenses are kept for payroll.'
+      : 'Their hours are kept for payroll. An Owner can reinstate them.',
   };
 }
 
