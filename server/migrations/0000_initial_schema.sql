@@ -243,6 +243,7 @@ CREATE TABLE "memberships" (
 	"linked_at" timestamp (3) with time zone,
 	"selected_at" timestamp (3) with time zone,
 	"removed_at" timestamp (3) with time zone,
+	"former_branch_ids" uuid[],
 	CONSTRAINT "memberships_unique_user" UNIQUE("user_id","org_id")
 );
 --> statement-breakpoint

@@ -39,7 +39,7 @@ export function BranchArchiveControl({ branch }) {
         <ConfirmSheet
           isDestructive
           title={`Archive ${branch.name}?`}
-          message="It will no longer appear on the rota. Its hours stay in timesheets and payroll, and you can restore it later."
+          message="It will no longer appear on the rota, so anyone who works only here will need another branch. Its hours stay in payroll, and you can restore it later."
           confirmLabel="Archive"
           onConfirm={archiveBranch}
           onClose={() => setIsConfirming(false)}

@@ -9,8 +9,8 @@ import {
   SelectField,
   SwitchField,
 } from '../../../components';
-import { summarizePermissions, useRolesQuery } from '../../roles';
-import { useProfile } from '../../session';
+import { useBranchOptions } from '../../branches';
+import { listGrantableRoleOptions, summarizePermissions, useRolesQuery } from '../../roles';
 import { useCreateJoinCodeMutation } from '../hooks/joinCodeQueries';
 
 const LIFETIME_OPTIONS = [
@@ -20,17 +20,15 @@ const LIFETIME_OPTIONS = [
   { value: null, label: 'Never' },
 ];
 
-const toOption = ({ id, name }) => ({ value: id, label: name });
-
 export function NewJoinCodeSheet({ onCreated, onClose }) {
-  const { branches } = useProfile();
+  const branchOptions = useBranchOptions();
   const rolesQuery = useRolesQuery();
   const createMutation = useCreateJoinCodeMutation();
   const grantableRoles = rolesQuery.data?.filter((role) => role.canGrant) ?? [];
 
   const form = useForm({
     values: {
-      branchId: branches[0].id,
+      branchId: branchOptions[0].value,
       roleId: grantableRoles.find(({ preset }) => preset === 'staff')?.id ?? null,
       lifetimeDays: 7,
       autoApprove: false,
@@ -60,16 +58,16 @@ export function NewJoinCodeSheet({ onCreated, onClose }) {
       onSubmit={async (values) => onCreated(await createMutation.mutateAsync(values))}
       onClose={onClose}
     >
-      <SelectField control={control} name="branchId" label="Branch" options={branches.map(toOption)} />
+      <SelectField control={control} name="branchId" label="Branch" options={branchOptions} />
       <QueryView query={rolesQuery} placeholder={<Placeholder height={80} />}>
-        {() => (
+        {(roles) => (
           <SelectField
             control={control}
             name="roleId"
             label="Role"
             hint={selectedRole && summarizePermissions(selectedRole.permissions)}
             requiredMessage="Choose a role."
-            options={grantableRoles.map(toOption)}
+            options={listGrantableRoleOptions(roles)}
           />
         )}
       </QueryView>

@@ -1,11 +1,8 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner, ChipsField, FormSheet, Placeholder, QueryView, showToast } from '../../../components';
-import { summarizePermissions, useRolesQuery } from '../../roles';
+import { listGrantableRoleOptions, summarizePermissions, useRolesQuery } from '../../roles';
 import { useSaveMemberAccessMutation } from '../hooks/memberQueries';
 import { useBranchOptions } from '../../branches';
-
-const listRoleOptions = (roles) =>
-  roles.filter((role) => role.canGrant).map(({ id, name }) => ({ value: id, label: name }));
 
 export function MemberAccessSheet({ member, onClose }) {
   const rolesQuery = useRolesQuery();
@@ -43,7 +40,7 @@ export function MemberAccessSheet({ member, onClose }) {
             name="roleId"
             label="Role"
             hint={role && summarizePermissions(role.permissions)}
-            options={listRoleOptions(roles)}
+            options={listGrantableRoleOptions(roles)}
           />
         )}
       </QueryView>

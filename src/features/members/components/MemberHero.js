@@ -10,7 +10,7 @@ export function MemberHero({ member, isOwn }) {
   return (
     <HeroCard hasWatermark={false}>
       <View style={styles.identity}>
-        <MemberAvatar name={member.name} size={64} />
+        <MemberAvatar name={member.name} size={56} />
         <View style={styles.texts}>
           <AppText variant="captionStrong" color="onHero">
             {member.roleName}
@@ -44,7 +44,7 @@ export function MemberHero({ member, isOwn }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1 },
   // Keeps the small text clear of the gradient's light corner.
   branches: { paddingRight: 24 },

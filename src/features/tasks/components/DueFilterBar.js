@@ -7,10 +7,12 @@ import { DUE_FILTERS, filterOpenTasks } from '../lib/taskFilters';
 export function DueFilterBar({ branchId, ownerId, value, onChange }) {
   const now = useCurrentTime();
   const { data: tasks = [] } = useOpenTasksQuery();
-  const dueOptions = Object.entries(DUE_FILTERS).map(([due, { label }]) => {
-    const taskCount = filterOpenTasks(tasks, { branchId, ownerId, due }, now).length;
-    return { value: due, label: taskCount > 0 ? `${label} ${taskCount}` : label };
-  });
+  // A count on every chip would push Done off the screen.
+  const overdueCount = filterOpenTasks(tasks, { branchId, ownerId, due: 'overdue' }, now).length;
+  const dueOptions = Object.entries(DUE_FILTERS).map(([due, { label }]) => ({
+    value: due,
+    label: due === 'overdue' && overdueCount > 0 ? `${label} ${overdueCount}` : label,
+  }));
   return (
     <ChipBar options={[...dueOptions, { value: 'done', label: 'Done' }]} value={value} onChange={onChange} />
   );
