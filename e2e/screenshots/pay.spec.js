@@ -1,4 +1,5 @@
 import { createPeriodLock } from '../../server/test/factories/payroll.js';
+import { createPublishedShift } from '../../server/test/factories/shifts.js';
 import { createContract } from '../../server/test/factories/teams.js';
 import { createTimeEntry } from '../../server/test/factories/timeEntries.js';
 import { getControl, pressButton } from '../support/interactions.js';
@@ -55,8 +56,8 @@ test('report screens', async ({ demo, openDevice }) => {
     await getControl(page, 'tab', tabName).click();
     await saveScreenshot(page, `reports-${tabName.toLowerCase()}`);
   }
-  await scrollDown(page);
-  await saveScreenshot(page, 'reports-hours-end');
+  await scrollDown(page, 330);
+  await saveScreenshot(page, 'reports-hours-breakdown');
   await pressButton(page, 'Last 5 weeks, change');
   await saveScreenshot(page, 'reports-ranges');
   await getControl(page, 'radio', /^Last 13 weeks/).click();
@@ -83,6 +84,7 @@ test('empty states, a missing rate and a late entry', async ({ team, openDevice 
     status: 'approved',
   });
   await createTimeEntry(team, { membershipId: team.manager.id });
+  await createPublishedShift(team, { date: '2027-01-08' });
   await page.goto('/payroll');
   await saveScreenshot(page, 'pay-missing-rate');
   await pressButton(page, /^Tom/);

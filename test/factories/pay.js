@@ -34,11 +34,11 @@ export function buildTimesheet(overrides) {
     member: MEMBER,
     period: JANUARY,
     currency: 'GBP',
-    breakMinutes: 30,
     pay: PAY,
     entries: [buildTimesheetEntry()],
     lateEntries: [],
     unresolvedCounts: { openEntry: 0, flaggedEntry: 0, amendment: 0 },
+    unworkedShifts: [],
     canAddEntry: true,
     canRequestEntry: false,
     ...overrides,
@@ -48,7 +48,13 @@ export function buildTimesheet(overrides) {
 /** A summary with one member. `figures` overrides both that member's figures and the totals. */
 export function buildPayrollSummary({ figures, ...overrides } = {}) {
   const totals = { ...HOURS, ...PAY, ...ABSENCE, expenses: [], ...figures };
-  const line = { ...HOURS, ratePence: 1300, payPence: totals.payPence, lateEntryDate: null };
+  const line = {
+    ...HOURS,
+    ratePence: 1300,
+    overtimeMultiplier: 1,
+    payPence: totals.payPence,
+    lateEntryDate: null,
+  };
   return {
     period: DECEMBER,
     currency: 'GBP',

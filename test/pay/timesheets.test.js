@@ -29,6 +29,16 @@ it('lists what blocks payroll', async () => {
   expect(await screen.findByText(/Waiting on 1 open entry and 2 amendments/)).toBeVisible();
 });
 
+it('opens the entry form for a shift with no entry', async () => {
+  const shift = { id: 'shift-1', date: '2027-01-05', startTime: '09:00', endTime: '17:00' };
+  await renderTimesheet({ entries: [], unworkedShifts: [shift] });
+
+  await pressButton(/09:00 – 17:00/);
+
+  const request = apiMock.history.get.find(({ url }) => url === '/time-entries/defaults');
+  expect(request.params).toEqual({ membershipId: 'member-2', shiftId: 'shift-1' });
+});
+
 it('has no pay tile when the response has no pay', async () => {
   await renderTimesheet({ pay: null });
 

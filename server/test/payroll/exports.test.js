@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createLeaveRequest } from '../factories/absences.js';
-import { createDailyEntries } from '../factories/payroll.js';
+import { createDailyEntries, putPayRules } from '../factories/payroll.js';
 import { createContract, createMember, createTeam } from '../factories/teams.js';
 import { createTimeEntry } from '../factories/timeEntries.js';
 import { parseCsv } from '../support/parseCsv.js';
@@ -45,6 +45,16 @@ describe('payroll CSV', () => {
         'Hourly rate (GBP)': '12.75',
         'Pay for hours (GBP)': '93.5',
       },
+    ]);
+  });
+
+  it('gives the multiplier that priced the overtime', async () => {
+    await createContract(team, team.staff, { hourlyRate: 10, hoursPerWeek: 6 });
+    await putPayRules(team, { overtimeMultiplier: 1.5 });
+    await createTimeEntry(team);
+
+    expect(parseCsv(await fetchExport('/payroll'))).toMatchObject([
+      { 'Overtime hours': '2', 'Overtime multiplier': '1.5', 'Pay for hours (GBP)': '90' },
     ]);
   });
 

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createDailyEntries, createPeriodLock, putPayRules } from '../factories/payroll.js';
+import { createPublishedShift } from '../factories/shifts.js';
 import { createBranch, createContract, createMember, createTeam } from '../factories/teams.js';
 import { createAmendment, createTimeEntry } from '../factories/timeEntries.js';
 import { setUpServer } from '../support/setUpServer.js';
@@ -22,7 +23,7 @@ describe('GET /timesheets/:id', () => {
     expect(await fetchTimesheet(team.staff)).toMatchObject({
       period: { startDate: '2027-01-01', endDate: '2027-01-31' },
       workedMinutes: 480,
-      breakMinutes: 30,
+      entries: [{ breakMinutes: 30 }],
       pay: { payPence: 10400 },
     });
   });
@@ -56,6 +57,17 @@ describe('GET /timesheets/:id', () => {
       workedMinutes: 480,
       overtimeMinutes: 360,
     });
+  });
+
+  it('lists the finished shifts that have no entry', async () => {
+    const { id } = await createPublishedShift(team, { date: '2027-01-04' });
+    await createPublishedShift(team, { date: '2027-01-13' });
+
+    const timesheet = await fetchTimesheet(team.staff);
+
+    expect(timesheet.unworkedShifts).toEqual([
+      { id, date: '2027-01-04', startTime: '09:00', endTime: '17:00' },
+    ]);
   });
 
   it('counts open entries, unreviewed flags and pending amendments', async () => {

@@ -34,6 +34,7 @@ export function listPayLines(entries) {
       lateEntryDate: isLateEntry(firstEntry) ? firstEntry.date : null,
       workedMinutes: sumBy(lineEntries, (entry) => entry.workedMinutes),
       overtimeMinutes: sumBy(lineEntries, getOvertimeMinutes),
+      overtimeMultiplier: firstEntry.overtimePercent / 100,
       bankHolidayMinutes: sumBy(lineEntries, (entry) => (entry.isBankHoliday ? entry.workedMinutes : 0)),
       payPence: ratePence === null ? null : calculatePayPence(lineEntries, ratePence),
     };

@@ -12,6 +12,7 @@ function listColumns(totals) {
     defineColumn('workedMinutes', 'Total', 'minutes'),
     defineColumn('bankHolidayMinutes', 'Of which bank holiday', 'minutes'),
     defineColumn('ratePence', 'Hourly rate', 'pence'),
+    defineColumn('overtimeMultiplier', 'Overtime multiplier', 'number'),
     defineColumn('payPence', 'Pay for hours', 'pence'),
     ...listAbsenceColumns(totals),
     ...totals.expenses.map(({ currency }) =>
@@ -44,7 +45,7 @@ function buildItemCells({ annualLeaveDays, unpaidLeaveDays, otherLeaveDays, sick
 function describeLine(member, line) {
   const notes = [
     member.isLeaver && 'Leaver',
-    line.lateEntryDate && `Late entry from ${formatDate(line.lateEntryDate)}`,
+    line.lateEntryDate && `Carried over from ${formatDate(line.lateEntryDate)}`,
   ];
   return notes.filter(Boolean).join('; ');
 }
@@ -55,6 +56,7 @@ function listMemberRows(member, { period, branchNames }) {
     payrollNumber: member.payrollNumber,
     name: member.name,
     ...buildHourCells(line),
+    overtimeMultiplier: line.overtimeMinutes > 0 ? line.overtimeMultiplier : undefined,
     ...(lineIndex === 0 && buildItemCells(member)),
     note: describeLine(member, line),
     branchNames: branchNames.join('; '),

@@ -1,22 +1,9 @@
 import { groupBy } from '../../lib/collections.js';
-import { canViewMemberRecords, hasPermission } from '../../lib/permissions.js';
+import { hasPermission } from '../../lib/permissions.js';
 import { canViewSickness } from '../absences/absenceRules.js';
 import { listPayLines, sumPayLines } from '../payRules/payTotals.js';
 import { findHomeBranchId, listItemRecords, sumAbsenceDays, sumExpenses } from './payrollItems.js';
-
-const LEAVE_SCREEN = { permission: 'leave.approve', path: '/leave/requests' };
-const RECORD_SCREENS = {
-  annualLeave: LEAVE_SCREEN,
-  unpaidLeave: LEAVE_SCREEN,
-  otherLeave: LEAVE_SCREEN,
-  sickness: { permission: 'staff.view', path: '/sickness' },
-  expense: { permission: 'expense.approve', path: '/expenses' },
-};
-
-function describeRecord(actor, member, record) {
-  const { permission, path } = RECORD_SCREENS[record.kind];
-  return { ...record, path: canViewMemberRecords(actor, permission, member) ? `${path}/${record.id}` : null };
-}
+import { getMemberRecordPath } from './recordPaths.js';
 
 /** Lists a line for each rate, then the late entries. Absence alone still gets a line, to show the rate. */
 function listMemberLines(entries, items) {
@@ -32,6 +19,7 @@ function listMemberLines(entries, items) {
       lateEntryDate: null,
       workedMinutes: 0,
       overtimeMinutes: 0,
+      overtimeMultiplier: 1,
       bankHolidayMinutes: 0,
       payPence,
     });
@@ -52,7 +40,10 @@ function describeMember(actor, member, { branches, entries = [], items = [] }) {
     ...sumAbsenceDays(items, canViewSickness(actor, member)),
     expenses: sumExpenses(items),
     lines,
-    records: listItemRecords(items).map((record) => describeRecord(actor, member, record)),
+    records: listItemRecords(items).map((record) => ({
+      ...record,
+      path: getMemberRecordPath(actor, member, record),
+    })),
   };
 }
 

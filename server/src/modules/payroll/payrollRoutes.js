@@ -2,10 +2,11 @@ import { idParamsSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
 import { EXPORT_RESPONSE, exportFormatSchema, sendExport } from '../exports/sendExport.js';
 import { payPeriodSchema, periodQuerySchema } from '../payRules/payRuleSchemas.js';
+import { listPayrollChecks } from './checkService.js';
 import { lockPeriod, unlockPeriod } from './lockService.js';
 import { buildPayrollDocument } from './payrollDocument.js';
 import { lockBodySchema, payrollChecksSchema, payrollSummarySchema } from './payrollSchemas.js';
-import { getPayrollSummary, listPayrollChecks } from './payrollService.js';
+import { getPayrollSummary } from './payrollService.js';
 
 export function registerPayrollRoutes(router, context) {
   router.get(
@@ -26,7 +27,7 @@ export function registerPayrollRoutes(router, context) {
     '/payroll/checks',
     defineOperation({
       operationId: 'listPayrollChecks',
-      summary: 'List the open entries, unreviewed flags, pending amendments and shifts with no entry',
+      summary: 'List the records that can still change the pay of a period',
       permissions: ['reports.view'],
       query: periodQuerySchema,
       responses: { 200: payrollChecksSchema },

@@ -4,7 +4,16 @@ import { createDateRangeCheck, dateSchema, idSchema, instantSchema, timeSchema }
 import { hourTotalsSchema, payPeriodSchema, payTotalsSchema } from '../payRules/payRuleSchemas.js';
 
 /** In the order that the checks are listed. */
-export const CHECK_KINDS = ['openEntry', 'flaggedEntry', 'amendment', 'missingEntry'];
+export const CHECK_KINDS = [
+  'missingRate',
+  'openEntry',
+  'flaggedEntry',
+  'amendment',
+  'pendingLeave',
+  'leaveAfterRemoval',
+  'pendingExpense',
+  'missingEntry',
+];
 
 const pathSchema = z
   .string()
@@ -25,6 +34,7 @@ const payrollTotalsSchema = payTotalsSchema.extend({
 
 const payLineSchema = hourTotalsSchema.extend({
   ratePence: z.int().nullable(),
+  overtimeMultiplier: z.number(),
   payPence: z.int().nullable(),
   lateEntryDate: dateSchema
     .nullable()
@@ -47,12 +57,9 @@ const payrollMemberSchema = payrollTotalsSchema
     name: z.string(),
     payrollNumber: z.string().nullable(),
     isLeaver: z.boolean(),
-    homeBranchName: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'For a member of several branches, the one that lists their absence and expenses.',
-      }),
+    homeBranchName: z.string().nullable().meta({
+      description: 'For a member of several branches, the one that lists their absence and expenses.',
+    }),
     lines: z.array(payLineSchema),
     records: z.array(recordSchema),
   })

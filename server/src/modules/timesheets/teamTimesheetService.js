@@ -3,7 +3,7 @@ import { timeEntries } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';
 import { runTransaction } from '../../db/transaction.js';
 import { groupBy } from '../../lib/collections.js';
-import { countUnresolvedRecords, listUnresolvedRecords } from '../payroll/payrollChecks.js';
+import { countUnresolvedRecords, listUnresolvedRecords } from '../payroll/timeChecks.js';
 import { loadBranchPeriodScope } from '../payRules/payScope.js';
 import { sumEntries } from '../payRules/payTotals.js';
 import { loadPricedEntries } from '../payRules/pricedEntryLookup.js';

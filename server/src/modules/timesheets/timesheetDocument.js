@@ -1,3 +1,4 @@
+import { sumBy } from '../../lib/collections.js';
 import { formatTimeRange } from '../../lib/formatting.js';
 import { defineColumn, formatPeriod } from '../exports/exportDocument.js';
 
@@ -28,6 +29,11 @@ function describeEntry(entry, period) {
   return notes.filter(Boolean).join('; ');
 }
 
+function sumMinuteColumns(entries) {
+  const keys = COLUMNS.filter(({ type }) => type === 'minutes').map(({ key }) => key);
+  return Object.fromEntries(keys.map((key) => [key, sumBy(entries, (entry) => entry[key])]));
+}
+
 function listPayNotes({ pay, currency }) {
   if (!pay) return [];
   if (pay.payPence === null) return ['Pay is not shown, because the hourly rate is missing.'];
@@ -39,15 +45,7 @@ function listPayNotes({ pay, currency }) {
 
 /** @returns {import('../exports/exportDocument.js').ExportDocument} */
 export function buildTimesheetDocument(timesheet) {
-  const {
-    member,
-    period,
-    currency,
-    breakMinutes,
-    workedMinutes,
-    dailyOvertimeMinutes,
-    weeklyOvertimeMinutes,
-  } = timesheet;
+  const { member, period, currency } = timesheet;
   const entries = [...timesheet.lateEntries, ...timesheet.entries].filter(
     (entry) => !entry.isVoided && !entry.isPaidLater,
   );
@@ -63,7 +61,7 @@ export function buildTimesheetDocument(timesheet) {
       statusText: STATUS_TEXTS[entry.status],
       note: describeEntry(entry, period),
     })),
-    totals: { endTime: 'Total', breakMinutes, workedMinutes, dailyOvertimeMinutes, weeklyOvertimeMinutes },
+    totals: { endTime: 'Total', ...sumMinuteColumns(entries) },
     notes: listPayNotes(timesheet),
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../lib/schemas.js';
 import { hourTotalsSchema, payPeriodSchema, paySchema } from '../payRules/payRuleSchemas.js';
+import { shiftSchema } from '../shifts/shiftSchemas.js';
 import { timeEntrySummarySchema } from '../timeEntries/timeEntrySchemas.js';
 
 const unresolvedCountsSchema = z.object({ openEntry: z.int(), flaggedEntry: z.int(), amendment: z.int() });
@@ -16,9 +17,6 @@ export const timesheetSchema = hourTotalsSchema
     member: z.object({ id: idSchema, name: z.string() }),
     period: payPeriodSchema,
     currency: z.string(),
-    dailyOvertimeMinutes: z.int(),
-    weeklyOvertimeMinutes: z.int(),
-    breakMinutes: z.int(),
     pay: paySchema
       .nullable()
       .meta({ description: "Null for another member's timesheet without `reports.view`." }),
@@ -27,6 +25,9 @@ export const timesheetSchema = hourTotalsSchema
       .array(timesheetEntrySchema)
       .meta({ description: 'From earlier, locked periods, and paid in this one.' }),
     unresolvedCounts: unresolvedCountsSchema,
+    unworkedShifts: z
+      .array(shiftSchema.pick({ id: true, date: true, startTime: true, endTime: true }))
+      .meta({ description: 'Finished published shifts that have no entry and no absence.' }),
     canAddEntry: z.boolean(),
     canRequestEntry: z.boolean(),
   })

@@ -1,10 +1,9 @@
 import { runTransaction } from '../../db/transaction.js';
-import { sumBy } from '../../lib/collections.js';
 import { createForbiddenError } from '../../lib/errors.js';
 import { canDecideForMember, hasPermission } from '../../lib/permissions.js';
 import { getBranch, listBranches } from '../branches/branchLookup.js';
 import { getMember } from '../members/memberLookup.js';
-import { countUnresolvedRecords, listUnresolvedRecords } from '../payroll/payrollChecks.js';
+import { countUnresolvedRecords, listUnresolvedRecords, listUnworkedShifts } from '../payroll/timeChecks.js';
 import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
 import { loadPeriodScope } from '../payRules/payScope.js';
 import { sumEntries } from '../payRules/payTotals.js';
@@ -53,17 +52,9 @@ async function listTimesheetEntries(context, actor, scope, pricedEntries) {
     });
 }
 
-function sumTimesheet(pricedEntries, entries, isPayVisible) {
+function sumTimesheet(pricedEntries, isPayVisible) {
   const { payPence, unpricedMinutes, ...hourTotals } = sumEntries(pricedEntries);
-  return {
-    ...hourTotals,
-    dailyOvertimeMinutes: sumBy(pricedEntries, (entry) => entry.dailyOvertimeMinutes),
-    weeklyOvertimeMinutes: sumBy(pricedEntries, (entry) => entry.weeklyOvertimeMinutes),
-    breakMinutes: sumBy(entries, (entry) =>
-      entry.workedMinutes > 0 && !entry.isPaidLater ? entry.breakMinutes : 0,
-    ),
-    pay: isPayVisible ? { payPence, unpricedMinutes } : null,
-  };
+  return { ...hourTotals, pay: isPayVisible ? { payPence, unpricedMinutes } : null };
 }
 
 /** Returns a member's pay period, limited to the branches where `actor` may see their time. */
@@ -87,10 +78,16 @@ export function getTimesheet(context, actor, membershipId, { date, branchId }) {
       member: { id: member.id, name: member.name },
       period,
       currency,
-      ...sumTimesheet(pricedEntries, entries, isOwn || hasPermission(actor, 'reports.view')),
+      ...sumTimesheet(pricedEntries, isOwn || hasPermission(actor, 'reports.view')),
       entries: entries.filter((entry) => entry.date >= period.startDate),
       lateEntries: entries.filter((entry) => entry.date < period.startDate),
       unresolvedCounts: countUnresolvedRecords(await listUnresolvedRecords(tx, scope)),
+      unworkedShifts: (await listUnworkedShifts(tx, scope)).map(({ id, date, startTime, endTime }) => ({
+        id,
+        date,
+        startTime,
+        endTime,
+      })),
       canAddEntry,
       canRequestEntry: isOwn && !period.lockId && !canAddEntry,
     };

@@ -1,13 +1,15 @@
-import { formatDateRange } from '../../../lib/dateFormats';
+import { formatDateRange, formatDateWithYear } from '../../../lib/dateFormats';
 import { addDays, addMonths, formatDateAs } from '../../../lib/dates';
 import { formatCount, formatHoursMinutes, formatMoney } from '../../../lib/numberFormats';
 import { joinDetails } from '../../../lib/textFormats';
 
-/** `January 2027` for a calendar month, otherwise `4 – 10 Jan 2027`. */
+/** `January 2027` for a calendar month, otherwise `4 – 10 Jan 2027` or `26 Dec 2026 – 25 Jan 2027`. */
 export function formatPayPeriod({ startDate, endDate }) {
   const isCalendarMonth = startDate.endsWith('-01') && addMonths(startDate, 1) === addDays(endDate, 1);
   if (isCalendarMonth) return formatDateAs(startDate, 'MMMM YYYY');
-  return `${formatDateRange(startDate, endDate)} ${formatDateAs(endDate, 'YYYY')}`;
+  const endYear = formatDateAs(endDate, 'YYYY');
+  if (startDate.startsWith(endYear)) return `${formatDateRange(startDate, endDate)} ${endYear}`;
+  return `${formatDateWithYear(startDate)} – ${formatDateWithYear(endDate)}`;
 }
 
 /** `£413.18`. Null `pence` means that the hourly rate is missing. */

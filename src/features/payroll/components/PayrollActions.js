@@ -9,6 +9,12 @@ import { formatPayPeriod } from '../../payRules';
 import { getPayrollExportSource } from '../api/payrollRequests';
 import { LockSheet, UnlockSheet } from './LockSheets';
 
+function getExportWarning(period, checkCount) {
+  if (checkCount > 0)
+    return `${formatCount(checkCount, 'thing')} still to check, so these figures may change.`;
+  return period.hasEnded ? null : "This period isn't over yet, so these figures may change.";
+}
+
 /** `branch` is null for all branches. */
 export function PayrollActions({ summary, branch, checkCount }) {
   const [openSheet, setOpenSheet] = useState(null);
@@ -33,10 +39,7 @@ export function PayrollActions({ summary, branch, checkCount }) {
               branchNames.length > 1 ? 'All branches' : branchNames[0],
             )}
             source={getPayrollExportSource(period, branch)}
-            warning={
-              checkCount > 0 &&
-              `${formatCount(checkCount, 'thing')} still to check, so these figures may change.`
-            }
+            warning={getExportWarning(period, checkCount)}
           />
         )}
       </ButtonRow>

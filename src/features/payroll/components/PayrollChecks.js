@@ -1,8 +1,11 @@
 import { useLinkTo } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Timer from 'lucide-react-native/icons/timer';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState } from 'react';
 import {
   Banner,
@@ -20,9 +23,13 @@ import { joinDetails } from '../../../lib/textFormats';
 const COLLAPSED_ROW_COUNT = 3;
 
 const CHECK_KINDS = {
+  missingRate: { title: 'No hourly rate', icon: Banknote, tone: 'warning' },
   openEntry: { title: 'No clock-out yet', icon: Timer, tone: 'info' },
   flaggedEntry: { title: 'Flagged entry', icon: Flag, tone: 'warning' },
   amendment: { title: 'Amendment waiting', icon: PencilLine, tone: 'violet' },
+  pendingLeave: { title: 'Leave request waiting', icon: TreePalm, tone: 'teal' },
+  leaveAfterRemoval: { title: 'Leave booked after they left', icon: TreePalm, tone: 'warning' },
+  pendingExpense: { title: 'Expense waiting', icon: ReceiptText, tone: 'info' },
   missingEntry: { title: 'Shift with no entry', icon: CalendarX, tone: 'danger' },
 };
 
@@ -64,7 +71,7 @@ export function PayrollChecks({ query, showsSuccess }) {
         <Banner
           tone="success"
           title="Ready to export."
-          message="No open entries, flags, amendments or missed shifts."
+          message="No hours are missing, and nothing is waiting for a decision."
         />
       )
     );

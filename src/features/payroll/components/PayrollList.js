@@ -47,7 +47,6 @@ function PayrollHeader({ summary, checksQuery }) {
   } = summary;
   const hasMembers = members.length > 0;
   const unpricedCount = members.filter((member) => member.unpricedMinutes > 0).length;
-  const isReadyApartFromChecks = hasMembers && unpricedCount === 0;
 
   return (
     <>
@@ -72,7 +71,7 @@ function PayrollHeader({ summary, checksQuery }) {
           message="The pay above leaves those hours out."
         />
       )}
-      {!period.lockId && <PayrollChecks query={checksQuery} showsSuccess={isReadyApartFromChecks} />}
+      {!period.lockId && <PayrollChecks query={checksQuery} showsSuccess={hasMembers && period.hasEnded} />}
       {hasMembers && <SectionHeader title="By person" detail="Pay for hours" />}
     </>
   );

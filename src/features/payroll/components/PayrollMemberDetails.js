@@ -15,13 +15,14 @@ import { PayrollRecords } from './PayrollRecords';
 function PayLineRow({ line, currency, onPress }) {
   const hoursText = formatHoursMinutes(line.workedMinutes);
   const hasRate = line.ratePence !== null;
+  const multiplierText = line.overtimeMultiplier > 1 ? ` at\u00A0${line.overtimeMultiplier}×` : '';
   return (
     <ListRow
       leading={<IconTile icon={Banknote} tone={hasRate ? 'success' : 'warning'} />}
       title={hasRate ? `${hoursText} at ${formatPay(line.ratePence, currency)}` : `${hoursText} worked`}
       subtitle={joinDetails(
-        line.lateEntryDate && `Late entry from ${formatDate(line.lateEntryDate)}`,
-        line.overtimeMinutes > 0 && `Includes ${describeOvertime(line)}`,
+        line.lateEntryDate && `Carried over from ${formatDate(line.lateEntryDate)}`,
+        line.overtimeMinutes > 0 && `Includes ${describeOvertime(line)}${multiplierText}`,
       )}
       value={formatPay(line.payPence, currency)}
       onPress={onPress}

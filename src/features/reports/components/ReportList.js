@@ -40,9 +40,11 @@ function FigureRow({ metric, row, currency, ...rowProps }) {
   );
 }
 
-function ReportFooter({ metric, report: { totals, branches, currency } }) {
+/** Sits above the members, whose list can be hundreds of rows long. */
+function ReportSummary({ metric, report: { totals, branches, currency } }) {
   return (
     <>
+      {metric.showsPlan && totals.plannedMinutes > 0 && <PlanComparison totals={totals} />}
       {branches.length > 1 && (
         <>
           <SectionHeader title="By branch" detail={metric.label} />
@@ -59,7 +61,7 @@ function ReportFooter({ metric, report: { totals, branches, currency } }) {
           </RowGroup>
         </>
       )}
-      {metric.showsPlan && <PlanComparison totals={totals} />}
+      <SectionHeader title="By person" detail={metric.label} />
     </>
   );
 }
@@ -87,11 +89,10 @@ export function ReportList({ query, rangeLabel, onRangePress, onMemberPress }) {
                 rangeLabel={rangeLabel}
                 onRangePress={onRangePress}
               />
-              {members.length > 0 && <SectionHeader title="By person" detail={metric.label} />}
+              {members.length > 0 && <ReportSummary metric={metric} report={report} />}
             </>
           )
         }
-        footer={members.length > 0 && <ReportFooter metric={metric} report={report} />}
         placeholder={
           <>
             <Placeholder height={330} />

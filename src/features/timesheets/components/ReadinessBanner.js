@@ -3,10 +3,10 @@ import { Banner } from '../../../components';
 import { formatList } from '../../../lib/textFormats';
 import { listUnresolvedTexts } from '../lib/timesheetTexts';
 
-export function ReadinessBanner({ timesheet }) {
-  const unresolvedTexts = listUnresolvedTexts(timesheet.unresolvedCounts);
+export function ReadinessBanner({ timesheet: { period, unresolvedCounts, unworkedShifts } }) {
+  const unresolvedTexts = listUnresolvedTexts(unresolvedCounts);
 
-  if (timesheet.period.lockId) {
+  if (period.lockId) {
     return <Banner icon={Lock} title="Locked for payroll." message="These figures are final." />;
   }
   if (unresolvedTexts.length > 0) {
@@ -18,10 +18,11 @@ export function ReadinessBanner({ timesheet }) {
       />
     );
   }
+  if (unworkedShifts.length > 0) return null;
   return (
     <Banner
       tone="success"
-      title="Ready for payroll."
+      title={period.hasEnded ? 'Ready for payroll.' : 'All in order so far.'}
       message="No open entries, flags or amendments are waiting."
     />
   );

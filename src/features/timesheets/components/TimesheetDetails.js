@@ -4,46 +4,61 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { Banner, Button, EmptyState, RowGroup, SectionHeader, StatTile } from '../../../components';
 import { formatHoursMinutes } from '../../../lib/numberFormats';
+import { joinDetails } from '../../../lib/textFormats';
 import { formatPay } from '../../payRules';
+import { useProfile } from '../../session';
 import { PendingAmendments, TimeEntryRow } from '../../timeEntries';
-import { describeEntryPay } from '../lib/timesheetTexts';
+import { describeBreaks, describeEntryPay } from '../lib/timesheetTexts';
 import { ReadinessBanner } from './ReadinessBanner';
 import { TimesheetTiles } from './TimesheetTiles';
+import { UnworkedShifts } from './UnworkedShifts';
 
 function EntrySection({ title, detail, entries, period }) {
+  const { branches } = useProfile();
   if (entries.length === 0) return null;
+
+  const hasSeveralBranches = entries.some(({ branchId }) => branchId !== entries[0].branchId);
+  const describeEntry = (entry) =>
+    joinDetails(
+      hasSeveralBranches && branches.find(({ id }) => id === entry.branchId)?.name,
+      describeEntryPay(entry, period),
+    );
   return (
     <>
       <SectionHeader title={title} detail={detail} />
       <RowGroup>
         {entries.map((entry) => (
-          <TimeEntryRow key={entry.id} entry={entry} note={describeEntryPay(entry, period)} />
+          <TimeEntryRow key={entry.id} entry={entry} note={describeEntry(entry)} />
         ))}
       </RowGroup>
     </>
   );
 }
 
-function NewEntryButton({ timesheet, variant }) {
+/** Returns a function that opens the entry form for an optional shift, or undefined when the user cannot. */
+function useOpenEntryForm({ member, canAddEntry, canRequestEntry }) {
   const navigation = useNavigation();
-  if (!timesheet.canAddEntry && !timesheet.canRequestEntry) return null;
-  return (
-    <Button
-      variant={variant}
-      icon={Plus}
-      label={timesheet.canAddEntry ? 'Add an entry' : 'Request a missing entry'}
-      onPress={() => navigation.navigate('NewTimeEntry', { membershipId: timesheet.member.id })}
-    />
-  );
+  if (!canAddEntry && !canRequestEntry) return undefined;
+  return (shiftId) => navigation.navigate('NewTimeEntry', { membershipId: member.id, shiftId });
 }
 
 export function TimesheetDetails({ timesheet }) {
-  const { member, period, currency, pay, breakMinutes, entries, lateEntries } = timesheet;
+  const { member, period, currency, pay, entries, lateEntries, unworkedShifts } = timesheet;
+  const openEntryForm = useOpenEntryForm(timesheet);
+  const renderNewEntryButton = (variant) =>
+    openEntryForm && (
+      <Button
+        variant={variant}
+        icon={Plus}
+        label={timesheet.canAddEntry ? 'Add an entry' : 'Request a missing entry'}
+        onPress={() => openEntryForm()}
+      />
+    );
   const pendingAmendments = (
     <PendingAmendments membershipId={member.id} fromDate={period.startDate} toDate={period.endDate} />
   );
 
-  if (entries.length + lateEntries.length === 0) {
+  if (entries.length + lateEntries.length + unworkedShifts.length === 0) {
     return (
       <>
         {pendingAmendments}
@@ -53,7 +68,7 @@ export function TimesheetDetails({ timesheet }) {
           title="No hours in this period"
           message="Each clock-in appears here, with its breaks and overtime."
         >
-          <NewEntryButton timesheet={timesheet} />
+          {renderNewEntryButton('primary')}
         </EmptyState>
       </>
     );
@@ -84,14 +99,10 @@ export function TimesheetDetails({ timesheet }) {
         entries={lateEntries}
         period={period}
       />
-      <EntrySection
-        title="Entries"
-        detail={breakMinutes > 0 && `${formatHoursMinutes(breakMinutes)} of breaks`}
-        entries={entries}
-        period={period}
-      />
+      <EntrySection title="Entries" detail={describeBreaks(entries)} entries={entries} period={period} />
+      <UnworkedShifts shifts={unworkedShifts} onShiftPress={openEntryForm} />
       <ReadinessBanner timesheet={timesheet} />
-      <NewEntryButton timesheet={timesheet} variant="secondary" />
+      {renderNewEntryButton('secondary')}
     </>
   );
 }

@@ -20,6 +20,14 @@ function describeOvertimeKinds({ dailyOvertimeMinutes, weeklyOvertimeMinutes }) 
   return parts.length > 0 ? `${parts.join(' and ')}\u00A0overtime` : null;
 }
 
+/** `2:00 of breaks` in the entries that this period pays, or null when there are none. */
+export function describeBreaks(entries) {
+  const breakMinutes = entries
+    .filter((entry) => entry.workedMinutes > 0 && !entry.isPaidLater)
+    .reduce((sum, entry) => sum + entry.breakMinutes, 0);
+  return breakMinutes > 0 ? `${formatHoursMinutes(breakMinutes)} of breaks` : null;
+}
+
 export function describeEntryPay(entry, period) {
   if (entry.isPaidLater) return 'Goes in a later pay period';
   return joinDetails(

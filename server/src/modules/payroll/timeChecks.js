@@ -1,4 +1,4 @@
-// The records that can still change a period's pay.
+// The time records that can still change a period's pay.
 import { and, between, eq, gt, gte, isNull, lt, lte, ne, notExists, or, sql } from 'drizzle-orm';
 import { amendments } from '../../db/schema/amendments.js';
 import { publishedShifts } from '../../db/schema/rota.js';
@@ -9,7 +9,8 @@ import { isAssigneeAway } from '../absences/absenceRules.js';
 import { isListedMember, isUnpaidEntry } from '../payRules/entryLookup.js';
 import { findFirstOpenDate } from '../payRules/payPeriods.js';
 
-const isInRange = (table) => between(table.date, sql.placeholder('fromDate'), sql.placeholder('toDate'));
+export const isInRange = (table) =>
+  between(table.date, sql.placeholder('fromDate'), sql.placeholder('toDate'));
 
 function buildCheckQuery(db, table, columns, condition) {
   const { id, membershipId, branchId, date } = table;
@@ -67,7 +68,7 @@ const selectUnworkedShifts = defineStatement('select_unworked_shifts', (db) => {
       hasNoEntry(eq(timeEntries.shiftId, id)),
       hasNoEntry(isOverlappingEntry),
     ),
-  );
+  ).orderBy(start);
 });
 
 function getQueryValues({ organisation, members, branchIds, fromDate, toDate }) {
