@@ -37,7 +37,7 @@ export function buildTimesheet(overrides) {
     pay: PAY,
     entries: [buildTimesheetEntry()],
     lateEntries: [],
-    unresolvedCounts: { openEntry: 0, flaggedEntry: 0, amendment: 0 },
+    unresolvedCounts: { openEntry: 0, flaggedEntry: 0, amendment: 0, missingEntry: 0 },
     unworkedShifts: [],
     canAddEntry: true,
     canRequestEntry: false,

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { createLeaveRequest, createSicknessEpisode } from '../factories/absences.js';
 import { createExpense } from '../factories/expenses.js';
 import { createDailyEntries, createPeriodLock } from '../factories/payroll.js';

@@ -111,6 +111,19 @@ describe('absence and expenses', () => {
     expect(await fetchFirstMember()).toMatchObject({ sickDays: 3 });
   });
 
+  it('does not count an unworked bank holiday as a sick day', async () => {
+    await createSicknessEpisode(team, { startDate: '2027-01-01', endDate: '2027-01-04' });
+
+    expect((await fetchFirstMember()).sickDays).toBe(1);
+  });
+
+  it('counts sickness during approved leave as leave only', async () => {
+    await createLeaveRequest(team, { startDate: '2027-01-04', endDate: '2027-01-05' });
+    await createSicknessEpisode(team, { startDate: '2027-01-05', endDate: '2027-01-06' });
+
+    expect(await fetchFirstMember()).toMatchObject({ annualLeaveDays: 2, sickDays: 1 });
+  });
+
   it('sums the approved expenses by currency', async () => {
     const values = { status: 'approved', date: '2027-01-05' };
     await createExpense(team, { ...values, amount: 0.1 });

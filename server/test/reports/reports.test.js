@@ -35,22 +35,23 @@ describe('GET /reports/hours', () => {
     ]);
   });
 
-  it('leaves draft and open shifts out of the planned minutes', async () => {
-    await createDraftShift(team);
-    await createPublishedShift(team, { membershipId: null });
+  it('leaves draft, open and unfinished shifts out of the planned minutes', async () => {
+    await createDraftShift(team, { date: '2027-01-06' });
+    await createPublishedShift(team, { date: '2027-01-07', membershipId: null });
+    await createPublishedShift(team, { date: '2027-01-12' });
 
     expect((await getReport()).body.totals.plannedMinutes).toBe(0);
   });
 
   it('counts the planned minutes of a night shift over a clock change as elapsed time', async () => {
     await createPublishedShift(team, {
-      date: '2027-10-30',
+      date: '2026-10-24',
       startTime: '22:00',
       endTime: '07:00',
       breakMin: 30,
     });
 
-    const response = await getReport({ fromDate: '2027-10-30', toDate: '2027-10-30' });
+    const response = await getReport({ fromDate: '2026-10-24', toDate: '2026-10-24' });
 
     expect(response.body.members).toMatchObject([{ name: 'Tom Hale', plannedMinutes: 570 }]);
   });

@@ -79,6 +79,7 @@ describe('GET /timesheets/:id', () => {
       openEntry: 1,
       flaggedEntry: 1,
       amendment: 1,
+      missingEntry: 0,
     });
   });
 

@@ -7,6 +7,7 @@ import {
   useHoursReportQuery,
   useRangePicker,
 } from '../../features/reports';
+import { useHasPermission } from '../../features/session';
 
 export function ReportsScreen({ navigation }) {
   const branchPicker = useBranchPicker({ allowsAll: true });
@@ -14,6 +15,7 @@ export function ReportsScreen({ navigation }) {
   const rangePicker = useRangePicker(branchId);
   const { label, fromDate, toDate } = rangePicker.range;
   const reportQuery = useHoursReportQuery({ fromDate, toDate, branchId });
+  const canViewProfile = useHasPermission('staff.view');
 
   return (
     <Screen
@@ -32,7 +34,8 @@ export function ReportsScreen({ navigation }) {
         query={reportQuery}
         rangeLabel={label}
         onRangePress={rangePicker.openPicker}
-        onMemberPress={({ id }) =>
+        onAbsencePress={canViewProfile ? ({ id }) => navigation.navigate('Member', { id }) : undefined}
+        onHoursPress={({ id }) =>
           navigation.navigate('Timesheet', { membershipId: id, date: toDate, branchId: branch?.id })
         }
       />

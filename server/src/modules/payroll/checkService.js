@@ -6,7 +6,7 @@ import { loadPricedEntries } from '../payRules/pricedEntryLookup.js';
 import { listItemChecks } from './itemChecks.js';
 import { CHECK_KINDS } from './payrollSchemas.js';
 import { getMemberRecordPath, getTimeRecordPath } from './recordPaths.js';
-import { listUnresolvedRecords, listUnworkedShifts } from './timeChecks.js';
+import { listTimeChecks } from './timeChecks.js';
 
 const MAX_CHECK_COUNT = 100;
 
@@ -33,10 +33,7 @@ export function listPayrollChecks(context, actor, query) {
     if (scope.period.lockId) return { totalCount: 0, items: [] };
 
     const branches = await listBranches(tx, actor.orgId);
-    const timeChecks = [
-      ...(await listUnresolvedRecords(tx, scope)),
-      ...(await listUnworkedShifts(tx, scope)),
-    ];
+    const timeChecks = await listTimeChecks(tx, scope);
     const memberChecks = [
       ...(await listRateChecks(tx, scope)),
       ...(await listItemChecks(tx, scope, branches)),

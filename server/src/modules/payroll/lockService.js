@@ -48,7 +48,7 @@ async function requireLockablePeriod(tx, { organisation, period }, requestedPeri
   if (openEntryCount > 0) {
     throw createConflictError(
       'period_has_open_entries',
-      `${formatCount(openEntryCount, 'entry has', 'entries have')} no clock-out yet. Add the finish time first.`,
+      `${formatCount(openEntryCount, 'person is', 'people are')} still clocked in. Wait until they clock out, or add the finish time.`,
     );
   }
 }

@@ -43,8 +43,10 @@ function buildItemCells({ annualLeaveDays, unpaidLeaveDays, otherLeaveDays, sick
 }
 
 function describeLine(member, line) {
+  const rateLineCount = member.lines.filter(({ lateEntryDate }) => !lateEntryDate).length;
   const notes = [
     member.isLeaver && 'Leaver',
+    rateLineCount > 1 && !line.lateEntryDate && 'Rate change',
     line.lateEntryDate && `Carried over from ${formatDate(line.lateEntryDate)}`,
   ];
   return notes.filter(Boolean).join('; ');

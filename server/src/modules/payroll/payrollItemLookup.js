@@ -10,7 +10,7 @@ import { isListedMember } from '../payRules/entryLookup.js';
 import { getRatePence } from '../payRules/entryPricing.js';
 import { findLockOn, listOverlappingLocks } from '../payRules/payPeriods.js';
 import { listSickDates } from '../sickness/sickDays.js';
-import { findHomeBranchId } from './payrollItems.js';
+import { findHomeBranchId, removeSickDaysOnLeave } from './payrollItems.js';
 
 const fromDate = sql.placeholder('fromDate');
 const toDate = sql.placeholder('toDate');
@@ -104,6 +104,7 @@ export async function loadSickDays(context, scope) {
       scope.versionsByMember.get(membershipId),
       scope.fromDate,
       lastDate,
+      scope.organisation.holidayRegion,
     );
     return dates.map((date) => ({
       kind: 'sickness',
@@ -117,10 +118,10 @@ export async function loadSickDays(context, scope) {
 }
 
 async function loadUnlockedItems(context, scope, branches) {
-  const rows = [
+  const rows = removeSickDaysOnLeave([
     ...(await selectLeaveAndExpenses(context, getQueryValues(scope))),
     ...(await loadSickDays(context, scope)),
-  ];
+  ]);
   const homeBranchIds = new Map(
     scope.members.map((member) => [member.id, findHomeBranchId(member, branches)]),
   );

@@ -24,6 +24,18 @@ const sumQuantities = (items) => sumBy(items, (item) => toHundredths(item.quanti
 
 const filterByKind = (items, kind) => items.filter((item) => item.kind === kind);
 
+/** A whole day of leave stays leave until it is given back, so that one date is not paid as both. */
+export function removeSickDaysOnLeave(items) {
+  const getDayKey = ({ membershipId, date }) => `${membershipId} ${date}`;
+  const leaveByDay = groupBy(
+    items.filter(({ kind }) => kind.endsWith('Leave')),
+    getDayKey,
+  );
+  return items.filter(
+    (item) => item.kind !== 'sickness' || sumQuantities(leaveByDay.get(getDayKey(item)) ?? []) < 1,
+  );
+}
+
 /** `sickDays` is null unless `isSicknessVisible`. */
 export function sumAbsenceDays(items, isSicknessVisible) {
   const sumDays = (kind) => sumQuantities(filterByKind(items, kind));

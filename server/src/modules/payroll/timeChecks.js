@@ -76,23 +76,26 @@ function getQueryValues({ organisation, members, branchIds, fromDate, toDate }) 
 }
 
 /** Lists the open entries, unreviewed flags and pending amendments that the period of `scope` would pay. */
-export async function listUnresolvedRecords(context, scope) {
-  if (scope.period.lockId) return [];
+async function listUnresolvedRecords(context, scope) {
   const records = await selectUnresolvedRecords(context, getQueryValues(scope));
   return records.filter(({ date }) => findFirstOpenDate(scope.locks, date) >= scope.fromDate);
 }
 
 /** Lists the finished published shifts that have no entry, unless the assignee was away. */
-export async function listUnworkedShifts(context, scope) {
-  if (scope.period.lockId) return [];
+async function listUnworkedShifts(context, scope) {
   const values = { ...getQueryValues(scope), currentTime: context.getCurrentTime().toISOString() };
   const shifts = await selectUnworkedShifts(context, values);
   const absences = await listAbsences(context, values);
   return shifts.filter((shift) => !isAssigneeAway(shift, absences));
 }
 
-export function countUnresolvedRecords(records) {
-  const counts = { openEntry: 0, flaggedEntry: 0, amendment: 0 };
-  for (const { kind } of records) counts[kind] += 1;
+export async function listTimeChecks(context, scope) {
+  if (scope.period.lockId) return [];
+  return [...(await listUnresolvedRecords(context, scope)), ...(await listUnworkedShifts(context, scope))];
+}
+
+export function countTimeChecks(checks) {
+  const counts = { openEntry: 0, flaggedEntry: 0, amendment: 0, missingEntry: 0 };
+  for (const { kind } of checks) counts[kind] += 1;
   return counts;
 }

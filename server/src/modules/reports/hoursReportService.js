@@ -24,6 +24,8 @@ const selectPlannedMinutes = defineBulkStatement('select_planned_minutes', (db) 
         sql`${branchId} = any(${sql.placeholder('branchIds')})`,
         between(date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
         isNotNull(membershipId),
+        // An unfinished shift has no worked minutes to compare with.
+        sql`${end} <= ${sql.placeholder('currentTime')}`,
       ),
     )
     .groupBy(sql`grouping sets ((${membershipId}), (${branchId}, ${rotaWeekId}))`);
@@ -39,7 +41,12 @@ export async function getHoursReport(context, actor, { fromDate, toDate, branchI
   const [entries, items, plans] = await Promise.all([
     loadPricedEntries(context, scope),
     loadPayrollItems(context, scope, branches),
-    selectPlannedMinutes(context, scope),
+    selectPlannedMinutes(context, {
+      branchIds,
+      fromDate,
+      toDate,
+      currentTime: context.getCurrentTime().toISOString(),
+    }),
   ]);
   const absences = removeHiddenSickness(actor, scope.members, items).filter(
     (item) => item.kind !== 'expense',

@@ -19,6 +19,9 @@ export function buildReportDocument({ fromDate, toDate, currency, totals, branch
     ],
     rows: members.map((member) => ({ ...member, startDate: fromDate, endDate: toDate })),
     totals: { ...totals, name: 'Total' },
-    notes: ['Cost is pay for hours worked, before deductions. It leaves out the hours that have no rate.'],
+    notes: [
+      'Planned time is from the shifts that have finished.',
+      'Cost is pay for hours worked, before deductions. It leaves out the hours that have no rate.',
+    ],
   };
 }

@@ -11,7 +11,7 @@ export const reportQuerySchema = z
 export const reportExportQuerySchema = reportQuerySchema.safeExtend({ format: exportFormatSchema });
 
 const reportFiguresSchema = payTotalsSchema.extend({
-  plannedMinutes: z.int().meta({ description: 'From assigned shifts in the published rota.' }),
+  plannedMinutes: z.int().meta({ description: 'From the assigned, published shifts that have finished.' }),
   ...absenceDaysSchema.shape,
 });
 

@@ -3,7 +3,7 @@ import { timeEntries } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';
 import { runTransaction } from '../../db/transaction.js';
 import { groupBy } from '../../lib/collections.js';
-import { countUnresolvedRecords, listUnresolvedRecords } from '../payroll/timeChecks.js';
+import { countTimeChecks, listTimeChecks } from '../payroll/timeChecks.js';
 import { loadBranchPeriodScope } from '../payRules/payScope.js';
 import { sumEntries } from '../payRules/payTotals.js';
 import { loadPricedEntries } from '../payRules/pricedEntryLookup.js';
@@ -40,11 +40,11 @@ export function listTeamTimesheets(context, actor, query) {
     const unapprovedEntries = scope.period.lockId ? [] : await selectUnapprovedEntries(tx, scope);
     const entriesByMember = groupByMember(entries);
     const unapprovedByMember = groupByMember(unapprovedEntries);
-    const unresolvedByMember = groupByMember(await listUnresolvedRecords(tx, scope));
+    const checksByMember = groupByMember(await listTimeChecks(tx, scope));
 
     const isListed = ({ id, status, branchIds }) =>
       entriesByMember.has(id) ||
-      unresolvedByMember.has(id) ||
+      checksByMember.has(id) ||
       (status === 'active' && branchIds.some((branchId) => scope.branchIds.includes(branchId)));
     const describeMember = ({ id, name, status }) => ({
       id,
@@ -52,7 +52,7 @@ export function listTeamTimesheets(context, actor, query) {
       isLeaver: status !== 'active',
       ...sumHours(entriesByMember.get(id) ?? []),
       unapprovedCount: unapprovedByMember.get(id)?.length ?? 0,
-      unresolvedCounts: countUnresolvedRecords(unresolvedByMember.get(id) ?? []),
+      unresolvedCounts: countTimeChecks(checksByMember.get(id) ?? []),
     });
 
     return {

@@ -4,7 +4,12 @@ import { hourTotalsSchema, payPeriodSchema, paySchema } from '../payRules/payRul
 import { shiftSchema } from '../shifts/shiftSchemas.js';
 import { timeEntrySummarySchema } from '../timeEntries/timeEntrySchemas.js';
 
-const unresolvedCountsSchema = z.object({ openEntry: z.int(), flaggedEntry: z.int(), amendment: z.int() });
+const unresolvedCountsSchema = z.object({
+  openEntry: z.int(),
+  flaggedEntry: z.int(),
+  amendment: z.int(),
+  missingEntry: z.int(),
+});
 
 const timesheetEntrySchema = timeEntrySummarySchema.extend({
   dailyOvertimeMinutes: z.int(),

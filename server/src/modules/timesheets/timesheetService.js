@@ -3,7 +3,7 @@ import { createForbiddenError } from '../../lib/errors.js';
 import { canDecideForMember, hasPermission } from '../../lib/permissions.js';
 import { getBranch, listBranches } from '../branches/branchLookup.js';
 import { getMember } from '../members/memberLookup.js';
-import { countUnresolvedRecords, listUnresolvedRecords, listUnworkedShifts } from '../payroll/timeChecks.js';
+import { countTimeChecks, listTimeChecks } from '../payroll/timeChecks.js';
 import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
 import { loadPeriodScope } from '../payRules/payScope.js';
 import { sumEntries } from '../payRules/payTotals.js';
@@ -57,6 +57,15 @@ function sumTimesheet(pricedEntries, isPayVisible) {
   return { ...hourTotals, pay: isPayVisible ? { payPence, unpricedMinutes } : null };
 }
 
+function describeChecks(checks) {
+  return {
+    unresolvedCounts: countTimeChecks(checks),
+    unworkedShifts: checks
+      .filter(({ kind }) => kind === 'missingEntry')
+      .map(({ id, date, startTime, endTime }) => ({ id, date, startTime, endTime })),
+  };
+}
+
 /** Returns a member's pay period, limited to the branches where `actor` may see their time. */
 export function getTimesheet(context, actor, membershipId, { date, branchId }) {
   return runTransaction(context, async (tx) => {
@@ -81,13 +90,7 @@ export function getTimesheet(context, actor, membershipId, { date, branchId }) {
       ...sumTimesheet(pricedEntries, isOwn || hasPermission(actor, 'reports.view')),
       entries: entries.filter((entry) => entry.date >= period.startDate),
       lateEntries: entries.filter((entry) => entry.date < period.startDate),
-      unresolvedCounts: countUnresolvedRecords(await listUnresolvedRecords(tx, scope)),
-      unworkedShifts: (await listUnworkedShifts(tx, scope)).map(({ id, date, startTime, endTime }) => ({
-        id,
-        date,
-        startTime,
-        endTime,
-      })),
+      ...describeChecks(await listTimeChecks(tx, scope)),
       canAddEntry,
       canRequestEntry: isOwn && !period.lockId && !canAddEntry,
     };

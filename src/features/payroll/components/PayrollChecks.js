@@ -24,7 +24,7 @@ const COLLAPSED_ROW_COUNT = 3;
 
 const CHECK_KINDS = {
   missingRate: { title: 'No hourly rate', icon: Banknote, tone: 'warning' },
-  openEntry: { title: 'No clock-out yet', icon: Timer, tone: 'info' },
+  openEntry: { title: 'Still clocked in', icon: Timer, tone: 'info' },
   flaggedEntry: { title: 'Flagged entry', icon: Flag, tone: 'warning' },
   amendment: { title: 'Amendment waiting', icon: PencilLine, tone: 'violet' },
   pendingLeave: { title: 'Leave request waiting', icon: TreePalm, tone: 'teal' },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Lock from 'lucide-react-native/icons/lock';
 import {
@@ -12,6 +13,7 @@ import {
   StatusLabel,
 } from '../../../components';
 import { formatDate } from '../../../lib/dateFormats';
+import { addDays } from '../../../lib/dates';
 import { formatCount } from '../../../lib/numberFormats';
 import { formatPay } from '../../payRules';
 import { describeMember } from '../lib/payrollTexts';
@@ -40,6 +42,7 @@ function MemberRow({ member, currency, onPress }) {
 }
 
 function PayrollHeader({ summary, checksQuery }) {
+  const navigation = useNavigation();
   const {
     period,
     members,
@@ -55,6 +58,13 @@ function PayrollHeader({ summary, checksQuery }) {
           summary={summary}
           totals={summary.totals}
           detail={formatCount(members.length, 'person', 'people')}
+        />
+      )}
+      {!period.hasEnded && (
+        <Banner
+          message={`This period ends on ${formatDate(period.endDate)}.`}
+          actionLabel="Last period"
+          onActionPress={() => navigation.setParams({ date: addDays(period.startDate, -1) })}
         />
       )}
       {period.lockId && (
@@ -97,7 +107,7 @@ export function PayrollList({ query, checksQuery, onMemberPress }) {
           icon={Banknote}
           tone="success"
           title="Nothing to pay in this period"
-          message="Hours, leave and approved expenses add up here as your team works. Use the arrow above for earlier periods."
+          message="Hours, leave and approved expenses add up here as your team works."
         />
       }
       renderItem={(member) => (

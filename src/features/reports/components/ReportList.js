@@ -66,9 +66,11 @@ function ReportSummary({ metric, report: { totals, branches, currency } }) {
   );
 }
 
-export function ReportList({ query, rangeLabel, onRangePress, onMemberPress }) {
+/** Both member callbacks take the pressed row. Without `onAbsencePress`, absence rows are not pressable. */
+export function ReportList({ query, rangeLabel, onRangePress, onHoursPress, onAbsencePress }) {
   const [metricIndex, setMetricIndex] = useState(0);
   const metric = REPORT_METRICS[metricIndex];
+  const onMemberPress = metric.isAbsence ? onAbsencePress : onHoursPress;
   const report = query.data;
   const members = rankRows(report?.members ?? [], metric);
 
@@ -113,7 +115,7 @@ export function ReportList({ query, rangeLabel, onRangePress, onMemberPress }) {
             row={member}
             currency={report.currency}
             leading={<MemberAvatar name={member.name} />}
-            onPress={() => onMemberPress(member)}
+            onPress={onMemberPress && (() => onMemberPress(member))}
           />
         )}
       />

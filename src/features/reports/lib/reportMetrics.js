@@ -92,6 +92,7 @@ const formatDays = (dayCount) => formatCount(dayCount, 'day');
 const absenceMetric = {
   label: 'Absence',
   emptyTitle: 'No time off on these dates',
+  isAbsence: true,
   series: [
     {
       label: 'Annual leave',

@@ -3,7 +3,7 @@ import { Banner } from '../../../components';
 import { formatList } from '../../../lib/textFormats';
 import { listUnresolvedTexts } from '../lib/timesheetTexts';
 
-export function ReadinessBanner({ timesheet: { period, unresolvedCounts, unworkedShifts } }) {
+export function ReadinessBanner({ timesheet: { period, unresolvedCounts } }) {
   const unresolvedTexts = listUnresolvedTexts(unresolvedCounts);
 
   if (period.lockId) {
@@ -18,7 +18,6 @@ export function ReadinessBanner({ timesheet: { period, unresolvedCounts, unworke
       />
     );
   }
-  if (unworkedShifts.length > 0) return null;
   return (
     <Banner
       tone="success"

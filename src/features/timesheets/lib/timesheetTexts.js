@@ -3,11 +3,12 @@ import { formatCount, formatHoursMinutes } from '../../../lib/numberFormats';
 import { joinDetails } from '../../../lib/textFormats';
 
 /** Such as `['1 open entry', '2 flags']`. */
-export function listUnresolvedTexts({ openEntry, flaggedEntry, amendment }) {
+export function listUnresolvedTexts({ openEntry, flaggedEntry, amendment, missingEntry }) {
   return [
     openEntry > 0 && formatCount(openEntry, 'open entry', 'open entries'),
     flaggedEntry > 0 && formatCount(flaggedEntry, 'flag'),
     amendment > 0 && formatCount(amendment, 'amendment'),
+    missingEntry > 0 && `${formatCount(missingEntry, 'shift')} with no entry`,
   ].filter(Boolean);
 }
 
