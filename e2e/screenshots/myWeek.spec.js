@@ -13,6 +13,7 @@ test('My Week and a shift', async ({ demo, openDevice }) => {
   await pressButton(page, 'Back');
   await setOnline(page, false);
   await pressButton(page, 'Clock in');
+  await page.getByText('On shift').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'my-week-offline-on-shift');
 });
 

@@ -70,7 +70,7 @@ test('shows a dragged shift to staff only after republishing', async ({ team, op
   await startDrag(page, getGridControl(page, 'Tom Hale, Wednesday 13 January, 09:00'));
   await dragOver(page, getGridControl(page, 'Olivia Grant, Friday 15 January'));
   await page.mouse.up();
-  await expect(getControl(page, 'button', 'Friday 15 January, cover 1 of 0')).toBeVisible();
+  await expect(getControl(page, 'button', 'Friday 15 January, cover 1')).toBeVisible();
   await staffPage.reload();
   await expect(getGridControl(staffPage, 'Tom Hale, Wednesday 13 January, 09:00')).toBeVisible();
   await pressButton(page, 'Publish');

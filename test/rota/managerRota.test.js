@@ -46,7 +46,7 @@ it('shows shortfalls, unavailability and the planned cost with the grid', async 
   await renderRota();
 
   expect(await screen.findByText('Thu · No pharmacist 17:00 – 20:00')).toBeVisible();
-  expect(screen.getByLabelText('Thursday 14 January, cover 0 of 0, gap')).toBeVisible();
+  expect(screen.getByLabelText('Thursday 14 January, cover 0, gap')).toBeVisible();
   expect(
     await screen.findByLabelText(/^Tom Hale, Thursday 14 January, Can't work 17:00 – 20:00/),
   ).toBeVisible();

@@ -11,16 +11,20 @@ import { GridText } from './GridText';
 // A longer count fills the pill, and the icon moves to its corner.
 const MAX_INLINE_COUNT_LENGTH = 3;
 
-function getCoverageTone({ isGap, assignedCount }) {
+/** A day without required cover has only its assigned count. */
+const formatCoverage = ({ assignedCount, requiredCount }, separator) =>
+  requiredCount > 0 ? `${assignedCount}${separator}${requiredCount}` : String(assignedCount);
+
+function getCoverageTone({ isGap, requiredCount }) {
   if (isGap) return 'danger';
-  return assignedCount > 0 ? 'success' : 'neutral';
+  return requiredCount > 0 ? 'success' : 'neutral';
 }
 
 function CoveragePill({ day }) {
   const styles = useStyles();
   const tone = getCoverageTone(day);
   const { fill, foreground } = useTheme().tones[tone];
-  const countText = `${day.assignedCount}/${day.requiredCount}`;
+  const countText = formatCoverage(day, '/');
 
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
@@ -37,9 +41,7 @@ function CoveragePill({ day }) {
 }
 
 function describeDay(day, showsCoverage) {
-  const coverageParts = showsCoverage
-    ? [`cover ${day.assignedCount} of ${day.requiredCount}`, day.isGap && 'gap']
-    : [];
+  const coverageParts = showsCoverage ? [`cover ${formatCoverage(day, ' of ')}`, day.isGap && 'gap'] : [];
   return [formatLongDate(day.date), day.bankHoliday, ...coverageParts].filter(Boolean).join(', ');
 }
 
