@@ -140,6 +140,20 @@ describe('assignee', () => {
     });
   });
 
+  it.each(['/shifts', '/shifts/preview'])(
+    'returns equal bodies from %s for leave and sickness without staff.view',
+    async (path) => {
+      const editor = await createMember(team, { permissions: ['rota.edit'] });
+      await createLeaveRequest(team, { startDate: '2027-01-13' });
+      await createSicknessEpisode(team, { startDate: '2027-01-14' });
+
+      const leaveResponse = await editor.client.post(path, buildShiftBody(team, { date: '2027-01-13' }));
+      const sicknessResponse = await editor.client.post(path, buildShiftBody(team, { date: '2027-01-14' }));
+
+      expect(sicknessResponse.body).toEqual(leaveResponse.body);
+    },
+  );
+
   it('accepts the reversal of a move from a sick member', async () => {
     const shift = await createDraftShift(team);
     await createSicknessEpisode(team);

@@ -5,14 +5,15 @@ import { loadSchedules } from '../assignments/scheduleLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { describeShiftNotice } from '../shifts/shiftResponses.js';
 import { deferOverlapConstraints, upsertShifts } from '../shifts/shiftStorage.js';
-import { findDraftBlocker } from './draftAssignments.js';
+import { findDraftBlocker, omitSickness } from './draftAssignments.js';
 import { buildRestoredShift } from './draftDiff.js';
 import { lockDraft } from './draftLookup.js';
 
-function findRestoreBlocker(schedule, shift) {
+/** A published shift stays with its sick assignee, whoever discards the draft. */
+function findRestoreBlocker(actor, schedule, shift) {
   if (!schedule || shift.hasTimeEntry) return null;
   const otherWeekShifts = schedule.shifts.filter(({ rotaWeekId }) => rotaWeekId !== shift.rotaWeekId);
-  return findDraftBlocker({ ...schedule, shifts: otherWeekShifts }, shift);
+  return findDraftBlocker(actor, { ...omitSickness(schedule), shifts: otherWeekShifts }, shift);
 }
 
 /** Resets the working copy to the published copy. A shift that its assignee can no longer work is opened. */
@@ -29,7 +30,10 @@ export function discardDraft(context, actor, rotaWeekId) {
     const restorations = changes
       .filter(({ before }) => before)
       .map(buildRestoredShift)
-      .map((shift) => ({ shift, blocker: findRestoreBlocker(schedules.get(shift.membershipId), shift) }));
+      .map((shift) => ({
+        shift,
+        blocker: findRestoreBlocker(actor, schedules.get(shift.membershipId), shift),
+      }));
 
     await deferOverlapConstraints(tx);
     await tx.db.delete(shifts).where(inArray(shifts.id, addedShiftIds));

@@ -1,10 +1,9 @@
-// Assignment rules of the working copy. Sickness is not a blocker here: a sick member's shift stays theirs,
-// and an episode without an end date would otherwise block every later week.
+// Assignment rules of the working copy.
 import { getFirstName } from '../../lib/formatting.js';
-import { isAssigneeAway } from '../absences/absenceRules.js';
+import { canViewSickness, isAssigneeAway } from '../absences/absenceRules.js';
 import { assessAssignment, findAssignmentBlocker } from '../assignments/assessAssignment.js';
 
-const omitSickness = (schedule) => ({
+export const omitSickness = (schedule) => ({
   ...schedule,
   absences: schedule.absences.filter(({ kind }) => kind !== 'sickness'),
 });
@@ -14,13 +13,18 @@ const buildAbsenceWarning = (member) => ({
   message: `${getFirstName(member.name)} is away then, so this shift won't count as cover.`,
 });
 
-/** Returns why `shift` cannot be assigned to the member of `schedule`, or null. */
-export function findDraftBlocker(schedule, shift) {
-  return findAssignmentBlocker(omitSickness(schedule), shift, { draftRotaWeekId: shift.rotaWeekId });
+/**
+ * Returns why `actor` cannot assign `shift` to the member of `schedule`, or null. Sickness is not a blocker,
+ * because an episode without an end date would block every later week. The exception is an actor who cannot
+ * view it, to whom a result that differs from leave's would disclose it.
+ */
+export function findDraftBlocker(actor, schedule, shift) {
+  const blockingSchedule = canViewSickness(actor, schedule.member) ? omitSickness(schedule) : schedule;
+  return findAssignmentBlocker(blockingSchedule, shift, { draftRotaWeekId: shift.rotaWeekId });
 }
 
-export function listDraftWarnings(schedule, shift) {
-  const { warnings } = assessAssignment(schedule, shift, { draftRotaWeekId: shift.rotaWeekId });
+export function listDraftWarnings(actor, schedule, shift) {
+  const { warnings } = assessAssignment(schedule, shift, { actor, draftRotaWeekId: shift.rotaWeekId });
   return isAssigneeAway(shift, schedule.absences)
     ? [buildAbsenceWarning(schedule.member), ...warnings]
     : warnings;

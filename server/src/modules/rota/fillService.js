@@ -46,14 +46,14 @@ function attachInstants(items, timezone) {
 }
 
 /** Sorts `candidates` into shifts to add and notices. Each assigned shift is appended to its member's schedule. */
-function planShifts(candidates, schedules) {
+function planShifts(actor, candidates, schedules) {
   const plan = { addedShifts: [], openedShifts: [], skippedShifts: [] };
 
   for (const shift of candidates) {
     // A clock change can take a copied night shift over the maximum length.
     const lengthErrors = findLengthErrors(shift);
     const schedule = schedules.get(shift.membershipId);
-    const blocker = schedule && findDraftBlocker(schedule, shift);
+    const blocker = schedule && findDraftBlocker(actor, schedule, shift);
 
     if (lengthErrors) {
       plan.skippedShifts.push(describeShiftNotice(shift, Object.values(lengthErrors)[0]));
@@ -102,7 +102,7 @@ export async function addDraftShifts(tx, actor, branch, items) {
       rotaWeekId: weekIdsByStart.get(getWeekStart(item.date)),
     }));
 
-  const { addedShifts, openedShifts, skippedShifts } = planShifts(candidates, schedules);
+  const { addedShifts, openedShifts, skippedShifts } = planShifts(actor, candidates, schedules);
   await upsertShifts(tx, shifts, addedShifts);
   broadcastToManagers(tx, actor.orgId, ['rota']);
   return { addedCount: addedShifts.length, openedShifts, skippedShifts };

@@ -8,6 +8,7 @@ import { notifyMembers } from '../notifications/notifyMembers.js';
 import { describeShift, describeShiftNotice } from '../shifts/shiftResponses.js';
 import { deferOverlapConstraints, upsertShifts } from '../shifts/shiftStorage.js';
 import { doRangesOverlap } from '../shifts/shiftTimes.js';
+import { cancelStaleRequests } from '../swaps/swapCancellation.js';
 import {
   buildRestoredShift,
   getPreviousTimes,
@@ -80,6 +81,8 @@ export function publishRotaWeek(context, actor, rotaWeekId) {
       notices.droppedChanges.length > 0 ? await loadDraft(tx, rotaWeekId) : draft;
 
     await writePublishedCopy(tx, changes);
+    const changedShiftIds = changes.map(({ before, after }) => (before ?? after).id);
+    await cancelStaleRequests(tx, actor, changedShiftIds);
     await tx.db
       .update(rotaWeeks)
       .set({ status: 'published', publishedAt: tx.getCurrentTime() })

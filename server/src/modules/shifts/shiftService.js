@@ -39,8 +39,8 @@ async function assessDraftShift(context, actor, shift, storedShift) {
   // The other fields stay editable when the assignee has since been removed or is on leave.
   const isSameAssignment = ASSIGNMENT_FIELDS.every((field) => shift[field] === storedShift?.[field]);
   return {
-    blocker: isSameAssignment ? null : findDraftBlocker(schedule, shift),
-    warnings: listDraftWarnings(schedule, shift),
+    blocker: isSameAssignment ? null : findDraftBlocker(actor, schedule, shift),
+    warnings: listDraftWarnings(actor, schedule, shift),
   };
 }
 

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Moon from 'lucide-react-native/icons/moon';
 import Store from 'lucide-react-native/icons/store';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
@@ -30,6 +31,11 @@ export function ShiftTile({ shift }) {
         shift.state === 'draft' && styles.draft,
       ]}
     >
+      {shift.endTime < shift.startTime && !shift.absenceLabel && (
+        <View style={styles.overnightIcon}>
+          <Moon size={9} strokeWidth={3} color={foreground} />
+        </View>
+      )}
       <GridText adjustsFontSizeToFit variant="smallBold" color={tone}>
         {shift.startTime}
       </GridText>
@@ -70,6 +76,7 @@ export function MarkerTile({ marker }) {
 const useStyles = createStyleHook(({ colors, radii }) => ({
   tile: { height: TILE_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: radii.shift },
   draft: { borderWidth: 1, borderStyle: 'dashed', backgroundColor: colors.surface },
+  overnightIcon: { position: 'absolute', top: 2 },
   unavailabilityIcon: { position: 'absolute', bottom: 2 },
   noteDot: { position: 'absolute', top: 4, right: 5, width: 4, height: 4, borderRadius: radii.pill },
   marker: { backgroundColor: colors.surfaceMuted },

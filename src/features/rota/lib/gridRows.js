@@ -20,7 +20,7 @@ function buildMemberHeader(member, members) {
   return {
     name: member.name,
     title: member.isCurrentUser ? 'You' : firstName,
-    surname: isFirstNameShared ? member.name.slice(firstName.length + 1) : '',
+    surname: isFirstNameShared && !member.isCurrentUser ? member.name.slice(firstName.length + 1) : '',
     ...(member.hours ? describeHours(member.hours) : { detail: member.roleLabel }),
   };
 }
