@@ -1,4 +1,5 @@
 import { and, between, desc, eq, gte, lte } from 'drizzle-orm';
+import { buildBulkInsert } from '../../db/bulkInsert.js';
 import { lockedEntries, lockedItems, periodLocks } from '../../db/schema/payroll.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { runTransaction } from '../../db/transaction.js';
@@ -13,15 +14,9 @@ import { loadPricedEntriesWithIds } from '../payRules/pricedEntryLookup.js';
 import { loadPayrollItems } from './payrollItemLookup.js';
 import { listPeriodLocksForUpdate } from './periodLocks.js';
 
-// PostgreSQL accepts 65,535 parameters in a statement.
-const INSERT_BATCH_SIZE = 1000;
 const MAX_HISTORY_LOCK_COUNT = 50;
 
-async function insertInBatches(tx, table, rows) {
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    await tx.db.insert(table).values(rows.slice(offset, offset + INSERT_BATCH_SIZE));
-  }
-}
+const insertRows = (tx, table, rows) => buildBulkInsert(tx.db, table, JSON.stringify(rows));
 
 async function requireLockablePeriod(tx, { organisation, period }, requestedPeriod) {
   if (period.lockId) throw createConflictError('period_locked', 'This period is already locked.');
@@ -74,15 +69,15 @@ export function lockPeriod(context, actor, requestedPeriod) {
         lockedById: actor.membershipId,
       })
       .returning();
-    await insertInBatches(
+    await insertRows(
       tx,
       lockedEntries,
-      entries.map((entry) => ({ ...entry, timeEntryId: entry.id, lockId })),
+      entries.map((entry) => ({ timeEntryId: entry.id, lockId, ...entry })),
     );
-    await insertInBatches(
+    await insertRows(
       tx,
       lockedItems,
-      items.map((item) => ({ ...item, lockId })),
+      items.map((item) => ({ lockId, ...item })),
     );
 
     broadcastToOrganisation(tx, actor.orgId, ['payroll']);

@@ -1,8 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-
-// PostgreSQL accepts at most 65,535 bound values in one statement.
-const BATCH_SIZE = 1000;
+import { buildBulkInsert } from '../../db/bulkInsert.js';
 
 /** Lets a transaction pass through overlapping states. The constraints are then checked at commit. */
 export function deferOverlapConstraints(tx) {
@@ -11,6 +9,7 @@ export function deferOverlapConstraints(tx) {
 
 /** Inserts `rows` into `shifts` or `publishedShifts`, replacing each row that has the same id. */
 export async function upsertShifts(tx, table, rows) {
+  if (rows.length === 0) return;
   const set = Object.fromEntries(
     Object.keys(getTableColumns(table)).map((key) => [
       key,
@@ -20,10 +19,5 @@ export async function upsertShifts(tx, table, rows) {
   // Assigning the key would take a stronger row lock, which blocks inserts that reference the shift.
   delete set.id;
 
-  for (let index = 0; index < rows.length; index += BATCH_SIZE) {
-    await tx.db
-      .insert(table)
-      .values(rows.slice(index, index + BATCH_SIZE))
-      .onConflictDoUpdate({ target: table.id, set });
-  }
+  await buildBulkInsert(tx.db, table, JSON.stringify(rows)).onConflictDoUpdate({ target: table.id, set });
 }
