@@ -12,6 +12,8 @@ export async function createContext({ config, logger, pushSender, getCurrentTime
     getCurrentTime,
     pool,
     db: createDatabase(pool),
+    // An array inside `runTransaction`.
+    commitCallbacks: null,
     signingKey: await importSigningKey(config.jwtSecret),
     socketServer: new SocketServer({ serveClient: false }),
   };

@@ -48,9 +48,13 @@ async function applyNewEvent(tx, actor, event, applyEvent) {
  */
 export async function applyEventOnce(context, actor, event, applyEvent) {
   const { membershipId } = actor;
+  const { eventId, entryId, type, occurredAt } = event;
   const { entry, refusal } = await runTransaction(context, async (tx) => {
     const insertedRows = await insertNewEvent(tx, {
-      ...event,
+      eventId,
+      entryId,
+      type,
+      occurredAt,
       membershipId,
       receivedAt: tx.getCurrentTime(),
     });

@@ -16,7 +16,7 @@ import { getClockState } from './clockState.js';
 
 export function registerClockRoutes(router, context) {
   const createEventHandler = (type) => async (req, res) => {
-    const entry = await recordClockEvent(context, req.actor, { ...req.input.body, type });
+    const entry = await recordClockEvent(context, req.actor, { type, ...req.input.body });
     res.json(describeEntry(req.actor, entry));
   };
 

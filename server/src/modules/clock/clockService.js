@@ -38,7 +38,6 @@ async function buildOpenEntry(tx, actor, event) {
   const { flag: locationFlag, ...locationValues } = checkLocation(branch, event.position);
 
   return {
-    ...locationValues,
     id: event.entryId,
     orgId,
     membershipId,
@@ -57,6 +56,7 @@ async function buildOpenEntry(tx, actor, event) {
     ),
     flagReason: (locationFlag && event.reason) || null,
     status: 'open',
+    ...locationValues,
   };
 }
 

@@ -1,6 +1,7 @@
-// The two sources of entries. A month's report reads over a thousand, so each statement returns one row a member
+// The two sources of entries. A month's report reads over a thousand, so each query returns one row a member
 // with one JSON array a column, and an index into `branchIds` instead of a UUID.
 import { and, between, eq, gt, gte, lt, lte, notExists, or, sql } from 'drizzle-orm';
+import { defineBatchStatement } from '../../db/jsonStatements.js';
 import { lockedEntries } from '../../db/schema/payroll.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';
@@ -36,23 +37,24 @@ function buildColumnArrayQuery(db, table, { idName, sortName, columnNames, condi
     .groupBy(entries.membershipId);
 }
 
-const selectUnpaidEntries = defineStatement('select_unpaid_entries', (db) =>
+const buildUnpaidEntryQuery = (db) =>
   buildColumnArrayQuery(db, timeEntries, {
     idName: 'id',
     sortName: 'clockIn',
     columnNames: ['date', 'workedMinutes'],
     condition: and(
+      sql.placeholder('hasOpenDates'),
       between(timeEntries.date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
       or(
         eq(timeEntries.status, 'approved'),
         sql`${timeEntries.date} <> all(${sql.placeholder('lockedDates')})`,
       ),
-      isUnpaidEntry(db),
+      // No lock has paid an entry that is dated after all of them, which saves an index lookup for each.
+      or(gt(timeEntries.date, sql.placeholder('lastLockedDate')), isUnpaidEntry(db)),
     ),
-  }),
-);
+  });
 
-const selectLockedEntries = defineStatement('select_locked_entries', (db) =>
+const buildLockedEntryQuery = (db) =>
   buildColumnArrayQuery(db, lockedEntries, {
     idName: 'timeEntryId',
     sortName: 'date',
@@ -70,8 +72,12 @@ const selectLockedEntries = defineStatement('select_locked_entries', (db) =>
       gte(lockedEntries.payDate, sql.placeholder('fromDate')),
       lte(lockedEntries.date, sql.placeholder('toDate')),
     ),
-  }),
-);
+  });
+
+const selectEntries = defineBatchStatement('select_pay_entries', (db) => ({
+  unpaidRows: buildUnpaidEntryQuery(db),
+  lockedRows: buildLockedEntryQuery(db),
+}));
 
 const selectUnpaidLateDates = defineStatement('select_unpaid_late_dates', (db) =>
   db
@@ -100,20 +106,24 @@ function mapEntriesByMember(rows, buildEntry) {
  * @property {string} toDate
  * @property {string[]} branchIds An entry at any other branch is returned with an undefined `branchId`.
  * @property {boolean} includesIds False leaves each entry's `id` undefined.
+ * @property {boolean} hasOpenDates False leaves out the unpaid entries.
+ * @property {string} [lastLockedDate]
  */
 
 /**
- * Maps each member to their unpaid entries in time order. One on a locked date counts only once it is approved.
+ * Maps each member to their unpaid entries in time order, and to their stored entries that are dated or paid
+ * within `filter`. An unpaid entry on a locked date counts only once it is approved.
  *
  * @param {EntryFilter} filter
  * @param {Map<string, string>} payDatesByLockedDate
  */
-export async function loadUnpaidEntries(context, filter, payDatesByLockedDate) {
-  const rows = await selectUnpaidEntries(context, {
-    ...filter,
+export async function loadMemberEntries(context, filter, payDatesByLockedDate) {
+  const { unpaidRows, lockedRows } = await selectEntries(context, {
     lockedDates: [...payDatesByLockedDate.keys()],
+    ...filter,
+    lastLockedDate: filter.lastLockedDate ?? '-infinity',
   });
-  return mapEntriesByMember(rows, (row, index) => ({
+  const unpaidByMember = mapEntriesByMember(unpaidRows, (row, index) => ({
     id: row.id?.[index],
     membershipId: row.membershipId,
     branchId: filter.branchIds[row.branchIndex[index]],
@@ -121,11 +131,7 @@ export async function loadUnpaidEntries(context, filter, payDatesByLockedDate) {
     payDate: payDatesByLockedDate.get(row.date[index]) ?? row.date[index],
     workedMinutes: row.workedMinutes[index],
   }));
-}
-
-/** Maps each member to their stored entries that are dated or paid within an `EntryFilter`. */
-export async function loadLockedEntries(context, filter) {
-  return mapEntriesByMember(await selectLockedEntries(context, filter), (row, index) => ({
+  const lockedByMember = mapEntriesByMember(lockedRows, (row, index) => ({
     id: row.id?.[index],
     membershipId: row.membershipId,
     branchId: filter.branchIds[row.branchIndex[index]],
@@ -138,6 +144,7 @@ export async function loadLockedEntries(context, filter) {
     overtimePercent: row.overtimePercent[index],
     isBankHoliday: row.isBankHoliday[index],
   }));
+  return { unpaidByMember, lockedByMember };
 }
 
 /** Lists, in order, the dates before `beforeDate` of the entries that arrived after a lock and are still unpaid. */

@@ -1,4 +1,4 @@
-import { listUnpaidLateDates, loadLockedEntries, loadUnpaidEntries } from './entryLookup.js';
+import { listUnpaidLateDates, loadMemberEntries } from './entryLookup.js';
 import { priceEntries } from './entryPricing.js';
 import { buildPayCalendar } from './payCalendar.js';
 import { findFirstOpenDate, listOverlappingLocks } from './payPeriods.js';
@@ -32,12 +32,14 @@ async function loadEntries(context, scope, { includesIds }) {
     toDate: calendar.weeks.at(-1).endDate,
     branchIds,
     includesIds,
+    hasOpenDates,
+    lastLockedDate: locks.at(-1)?.endDate,
   };
-  const hasLockedEntries = locks.some((lock) => lock.endDate >= filter.fromDate);
-  const lockedByMember = hasLockedEntries ? await loadLockedEntries(context, filter) : new Map();
-  const unpaidByMember = hasOpenDates
-    ? await loadUnpaidEntries(context, filter, mapLatePayDates(calendar, locks))
-    : new Map();
+  const { unpaidByMember, lockedByMember } = await loadMemberEntries(
+    context,
+    filter,
+    mapLatePayDates(calendar, locks),
+  );
 
   const entries = [];
   for (const [membershipId, contractVersions] of versionsByMember) {

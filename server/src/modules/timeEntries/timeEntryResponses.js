@@ -30,11 +30,11 @@ export function describeEntry(actor, entry) {
   const { id, membershipId, branchId, shiftId, workedMinutes, lateMinutes, status } = entry;
   const { offline, isManual, flagged, flagReason, distanceM, version } = entry;
   return {
-    ...describeTimes(entry, timezone),
     id,
     membershipId,
     branchId,
     shiftId,
+    ...describeTimes(entry, timezone),
     workedMinutes,
     lateMinutes,
     status,
