@@ -35,6 +35,19 @@ describe('My Week', () => {
     expect(await screen.findByText("You're away")).toBeVisible();
   });
 
+  it("marks the previous day's night shift while it is running", async () => {
+    const nightShift = buildOwnShift({
+      date: '2027-01-11',
+      startTime: '22:00',
+      endTime: '10:00',
+      end: '2027-01-12T10:00:00.000Z',
+    });
+
+    await renderMyWeek({ shifts: [nightShift] });
+
+    expect(await screen.findByText('Now')).toBeVisible();
+  });
+
   it('shows the previous times of a changed shift', async () => {
     const previousTimes = { date: '2027-01-13', startTime: '09:00', endTime: '17:00' };
 

@@ -25,7 +25,7 @@ describe('GET /me/week', () => {
     await createPublishedShift(team, { date: '2027-01-10', startTime: '22:00', endTime: '06:00' });
     server.setCurrentTime('2027-01-11T02:00:00Z');
 
-    expect((await fetchMyWeek(team.staff)).shifts).toMatchObject([{ date: '2027-01-10' }]);
+    expect((await fetchMyWeek(team.staff)).shifts).toMatchObject([{ date: '2027-01-10', colleagues: [] }]);
   });
 
   it('lists only the colleagues whose shifts overlap', async () => {

@@ -26,7 +26,9 @@ export const shiftDetailSchema = z
 const ownShiftSchema = z
   .object({
     ...publishedShiftShape,
-    colleagues: colleaguesSchema.nullable().meta({ description: 'Null outside the next seven days.' }),
+    colleagues: colleaguesSchema
+      .nullable()
+      .meta({ description: 'Null before yesterday and after the next seven days.' }),
     workedMinutes: z.int().nullable(),
     isAway: z.boolean(),
   })

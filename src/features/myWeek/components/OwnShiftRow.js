@@ -7,9 +7,11 @@ import { describeColleagues, describePreviousTimes } from '../lib/shiftTexts';
 
 const isRecentlyChanged = (shift, today) => shift.previousTimes !== null && shift.date >= today;
 
-function getStatus(shift, today) {
+function getStatus(shift, { date: today, instantMs }) {
   if (shift.workedMinutes !== null) return { label: 'Done', tone: 'success', icon: Check };
   if (shift.isAway) return { label: 'Away', tone: 'neutral' };
+  if (Date.parse(shift.start) <= instantMs && instantMs < Date.parse(shift.end))
+    return { label: 'Now', tone: 'brand' };
   if (shift.date === today) return { label: 'Today', tone: 'brand' };
   return isRecentlyChanged(shift, today) ? { label: 'Changed', tone: 'info' } : null;
 }
@@ -25,12 +27,12 @@ function describeShift(shift, today, usualBranchId) {
 }
 
 /** A shift outside `usualBranchId` always names its branch. */
-export function OwnShiftRow({ shift, today, usualBranchId, onPress }) {
-  const status = getStatus(shift, today);
+export function OwnShiftRow({ shift, currentTime, usualBranchId, onPress }) {
+  const status = getStatus(shift, currentTime);
   return (
     <ListRow
       title={formatTimeRange(shift)}
-      subtitle={describeShift(shift, today, usualBranchId)}
+      subtitle={describeShift(shift, currentTime.date, usualBranchId)}
       leading={<DateTile date={shift.date} />}
       trailing={status && <StatusLabel {...status} />}
       onPress={onPress}

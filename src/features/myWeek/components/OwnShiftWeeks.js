@@ -3,17 +3,17 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { Fragment } from 'react';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../../../components';
 import { formatHours } from '../../../lib/numberFormats';
-import { useToday } from '../../session';
+import { useCurrentTime } from '../../session';
 import { findUsualBranchId, groupShiftsByWeek } from '../lib/ownShifts';
 import { OwnShiftRow } from './OwnShiftRow';
 
 /** The member's shifts by week. `children` follow the current week. */
 export function OwnShiftWeeks({ shifts, children }) {
   const navigation = useNavigation();
-  const today = useToday();
+  const currentTime = useCurrentTime();
   const usualBranchId = findUsualBranchId(shifts);
 
-  return groupShiftsByWeek(shifts, today).map((week, weekIndex) => (
+  return groupShiftsByWeek(shifts, currentTime.date).map((week, weekIndex) => (
     <Fragment key={week.title}>
       <SectionHeader
         title={week.title}
@@ -31,7 +31,7 @@ export function OwnShiftWeeks({ shifts, children }) {
           <OwnShiftRow
             key={shift.id}
             shift={shift}
-            today={today}
+            currentTime={currentTime}
             usualBranchId={usualBranchId}
             onPress={() => navigation.navigate('Shift', { id: shift.id })}
           />
