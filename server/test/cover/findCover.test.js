@@ -245,6 +245,23 @@ describe('POST /cover/offer', () => {
     expect(await listAssigneeIds(server, shift.id)).toEqual([recipient.id, recipient.id]);
   });
 
+  it('does not restore the offer when the shift is published with an assignee and then reopened', async () => {
+    const recipient = await createOtherBranchMember();
+    const shift = await createOpenShift();
+    await offerShift(shift);
+
+    for (const edit of [
+      { membershipId: team.staff.id, version: 2 },
+      { membershipId: null, version: 3 },
+    ]) {
+      await team.manager.client.put(`/shifts/${shift.id}`, { ...shift, ...edit });
+      await team.manager.client.post(`/rotas/${shift.rotaWeekId}/publish`);
+    }
+
+    expect(await listAssigneeIds(server, shift.id)).toEqual([null, null]);
+    expect((await recipient.client.get('/swap-overview')).body.openShifts).toEqual([]);
+  });
+
   it('notifies a recipient once when the request is repeated', async () => {
     const shift = await createOpenShift();
     await offerShift(shift);

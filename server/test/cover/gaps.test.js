@@ -122,7 +122,9 @@ describe('listGapActions', () => {
       endTime: '07:00',
     });
 
-    expect(await listActions()).toMatchObject([{ title: 'Open shift 22:00 – 10:00' }]);
+    expect(await listActions()).toMatchObject([
+      { title: 'Open shift', detail: 'Mon 11 Jan · 22:00 – 10:00' },
+    ]);
   });
 
   it('returns nothing without rota.edit', async () => {

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, getWeekday, getWeekStart } from '../../lib/dates.js';
-import { formatDate, getFirstName } from '../../lib/formatting.js';
+import { formatDate, formatTimeRange, getFirstName } from '../../lib/formatting.js';
 import { hasPermission } from '../../lib/permissions.js';
 import { toLocalDate } from '../../lib/timeZones.js';
 import { loadBranchCovers } from './coverLookup.js';
@@ -24,18 +24,27 @@ function listPlannedWeekGaps(cover, fromDate, currentTime) {
   );
 }
 
-function formatCause({ kind, shift, coverage }) {
-  if (kind === 'headCount') return `${coverage.assignedCount} of ${coverage.requiredCount}`;
-  if (kind === 'shortfall') return null;
-  return shift.assigneeName ? `${getFirstName(shift.assigneeName)} is away` : shift.label;
+function describeGap({ kind, date, title, shift, coverage, causesShortfall }, today) {
+  if (kind === 'shortfall') return { title, details: [] };
+  if (kind === 'headCount') {
+    return {
+      title: `${formatDayName(date, today)} is ${title}`,
+      details: [`${coverage.assignedCount} of ${coverage.requiredCount}`],
+    };
+  }
+  const cause = shift.assigneeName ? `${getFirstName(shift.assigneeName)} is away` : 'Open shift';
+  return causesShortfall
+    ? { title, details: [cause] }
+    : { title: cause, details: [formatTimeRange(shift), shift.label] };
 }
 
 function buildGapAction({ branch, gap }, { today, showsBranch }) {
+  const { title, details } = describeGap(gap, today);
   return {
     kind: 'gap',
     id: gap.id,
-    title: gap.kind === 'headCount' ? `${formatDayName(gap.date, today)} is ${gap.title}` : gap.title,
-    detail: [formatDate(gap.date), formatCause(gap), showsBranch && branch.name].filter(Boolean).join(' · '),
+    title,
+    detail: [formatDate(gap.date), ...details, showsBranch && branch.name].filter(Boolean).join(' · '),
     memberName: gap.shift.assigneeName ?? null,
     date: gap.date,
     path:

@@ -15,6 +15,7 @@ import { formatShortfall, listRemainingShortfalls, listShortfalls, providesRole 
  * @property {Date} end
  * @property {string} title
  * @property {object} shift The unfilled shift, or the local values of a new shift that would fill the gap.
+ * @property {boolean} [causesShortfall] For the kind `shift`.
  * @property {object} [coverage] The day's counts, for the kind `headCount`.
  */
 
@@ -23,14 +24,17 @@ const MAX_SUGGESTED_MINUTES = 12 * 60;
 const MAX_SUGGESTED_MINUTES_WITHOUT_BREAK = 6 * 60;
 
 /** An unfilled shift is named after the part of a shortfall that filling it would reduce. */
-function formatShiftGap(shift, shortfalls) {
+function describeShiftGap(shift, shortfalls) {
   const shortfall = shortfalls.find(
     (candidate) => doRangesOverlap(candidate, shift) && providesRole(shift, candidate.label),
   );
-  if (!shortfall) return `${shift.membershipId ? 'Cover needed' : 'Open shift'} ${formatTimeRange(shift)}`;
+  if (!shortfall) {
+    const title = `${shift.membershipId ? 'Cover needed' : 'Open shift'} ${formatTimeRange(shift)}`;
+    return { title, causesShortfall: false };
+  }
   const { startTime } = shift.start > shortfall.start ? shift : shortfall;
   const { endTime } = shift.end < shortfall.end ? shift : shortfall;
-  return formatShortfall({ ...shortfall, startTime, endTime });
+  return { title: formatShortfall({ ...shortfall, startTime, endTime }), causesShortfall: true };
 }
 
 function listShiftGaps({ fromDate, toDate }, unfilledShifts, shortfalls) {
@@ -41,8 +45,8 @@ function listShiftGaps({ fromDate, toDate }, unfilledShifts, shortfalls) {
       kind: 'shift',
       date: shift.date,
       end: shift.end,
-      title: formatShiftGap(shift, shortfalls),
       shift,
+      ...describeShiftGap(shift, shortfalls),
     }));
 }
 
