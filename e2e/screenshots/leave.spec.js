@@ -9,6 +9,13 @@ test('own leave', async ({ demo, openDevice }) => {
   await pressButton(page, /^Annual leave .* left/);
   await saveScreenshot(page, 'leave-arithmetic');
   await pressButton(page, 'Close');
+  await pressButton(page, /^Apr 2026 – Mar 2027/);
+  await saveScreenshot(page, 'leave-years');
+  await pressButton(page, 'Close');
+  await pressButton(page, "Who's off");
+  await pressButton(page, 'Thursday 14 January, 1 off');
+  await saveScreenshot(page, 'leave-calendar');
+  await pressButton(page, 'Back');
   await pressButton(page, /25 – 26 Feb/);
   await saveScreenshot(page, 'leave-proposal');
   await pressButton(page, 'Back');
@@ -50,6 +57,9 @@ test('leave decisions', async ({ demo, server, openDevice }) => {
   await pressButton(page, 'Approve');
   await expect(getText(page, 'Approved')).toBeVisible();
   await saveScreenshot(page, 'leave-decision-approved');
+  await pressButton(page, 'Cancel leave');
+  await saveScreenshot(page, 'leave-decision-cancel');
+  await pressButton(page, 'Keep it');
   await pressButton(page, 'Shorten');
   await saveScreenshot(page, 'leave-decision-shorten');
 });
@@ -62,6 +72,9 @@ test('team leave', async ({ demo, openDevice }) => {
   await saveScreenshot(page, 'leave-team-balances');
   await pressButton(page, /^Tom/);
   await saveScreenshot(page, 'leave-team-member');
+  await pressButton(page, 'Record sickness');
+  await saveScreenshot(page, 'leave-team-member-sickness');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Record leave');
   await saveScreenshot(page, 'leave-team-record');
 });

@@ -28,7 +28,12 @@ describe('leave overview', () => {
   });
 
   it('sends the suggested part-year figure as a negative adjustment', async () => {
-    const suggestedAdjustment = { startDate: '2026-10-01', allowanceDays: 12.5, days: -12.5 };
+    const suggestedAdjustment = {
+      startDate: '2026-10-01',
+      allowanceDays: 12.5,
+      days: -12.5,
+      reason: 'Part year',
+    };
     apiMock.onGet(BALANCE_URL).reply(200, buildLeaveBalance({ canManage: true, suggestedAdjustment }));
     await renderApp({ profile: buildManagerProfile(), path: '/leave/members/member-1' });
     await pressButton('Adjust allowance');
@@ -48,6 +53,12 @@ describe('leave form', () => {
     await renderApp({ path: '/leave/new' });
     await pressButton('Wednesday 20 January');
   }
+
+  it("warns that the previous night's shift will open", async () => {
+    await selectFirstDate({ opensPreviousNightShift: true });
+
+    expect(await screen.findByText(/The previous night's shift runs into this leave/)).toBeVisible();
+  });
 
   it('sends a morning as halfEnd', async () => {
     await selectFirstDate();

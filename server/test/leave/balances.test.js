@@ -77,18 +77,19 @@ describe('GET /members/:id/leave-balance', () => {
 });
 
 describe('POST /members/:id/leave-adjustments', () => {
-  const postAdjustment = (days, member = team.staff) =>
+  const postAdjustment = (overrides, member = team.staff) =>
     team.manager.client.post(`/members/${member.id}/leave-adjustments`, {
       date: '2027-01-12',
-      days,
+      days: 2,
       reason: 'Carry-over',
+      ...overrides,
     });
 
   it('applies typed values to one leave year only', async () => {
     await createContract(team, team.staff, { annualLeaveDays: 11.2 });
-    await postAdjustment('2,5');
+    await postAdjustment({ days: '2,5' });
 
-    const response = await postAdjustment(' −0.1 ');
+    const response = await postAdjustment({ days: ' −0.1 ' });
 
     expect([response.body.remainingDays, (await getBalance(team.staff, '2027-04-01')).remainingDays]).toEqual(
       [13.6, 11.2],
@@ -97,11 +98,7 @@ describe('POST /members/:id/leave-adjustments', () => {
 
   it('stays in the current leave year when the start month changes', async () => {
     await createContract(team, team.staff);
-    await team.manager.client.post(`/members/${team.staff.id}/leave-adjustments`, {
-      date: '2026-04-01',
-      days: 3,
-      reason: 'Carry-over',
-    });
+    await postAdjustment({ date: '2026-04-01', days: 3 });
 
     await updateOrganisation({ leaveYearStartMonth: 1 });
 
@@ -115,17 +112,27 @@ describe('POST /members/:id/leave-adjustments', () => {
     await createContract(team, team.staff, { startDate: '2026-10-01' });
     const { body } = await team.manager.client.get(`/members/${team.staff.id}/leave-balance`);
 
-    const response = await postAdjustment(body.suggestedAdjustment.days);
+    const response = await postAdjustment({ days: body.suggestedAdjustment.days });
 
     expect(response.body).toMatchObject({ allowanceDays: 12.5, suggestedAdjustment: null });
   });
 
+  it('does not suggest a second part-year deduction after a contract change', async () => {
+    await createContract(team, team.staff, { startDate: '2026-10-01' });
+    await postAdjustment({ days: -12.5, reason: 'Part year' });
+    await createContract(team, team.staff, { startDate: '2027-01-01', annualLeaveDays: 28 });
+
+    const response = await team.manager.client.get(`/members/${team.staff.id}/leave-balance`);
+
+    expect(response.body.suggestedAdjustment).toBeNull();
+  });
+
   it('returns 409 without a contract', async () => {
-    expect((await postAdjustment(2)).body.code).toBe('contract_missing');
+    expect((await postAdjustment()).body.code).toBe('contract_missing');
   });
 
   it("returns 403 for a manager's own allowance", async () => {
-    expect((await postAdjustment(2, team.manager)).status).toBe(403);
+    expect((await postAdjustment({}, team.manager)).status).toBe(403);
   });
 });
 

@@ -32,5 +32,5 @@ export function suggestPartYearAdjustment(leaveYear, contractDays, startDate) {
   );
   const allowanceDays = halfDayCount / 2;
   if (allowanceDays >= contractDays) return null;
-  return { startDate, allowanceDays, days: sumDays([allowanceDays, -contractDays]) };
+  return { startDate, allowanceDays, days: sumDays([allowanceDays, -contractDays]), reason: 'Part year' };
 }

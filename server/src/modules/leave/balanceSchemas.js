@@ -47,7 +47,7 @@ export const leaveBalanceSchema = z
       z.object({ id: idSchema, days: z.number(), reason: z.string(), authorName: z.string() }),
     ),
     suggestedAdjustment: z
-      .object({ startDate: dateSchema, allowanceDays: z.number(), days: z.number() })
+      .object({ startDate: dateSchema, allowanceDays: z.number(), days: z.number(), reason: z.string() })
       .nullable()
       .meta({ description: 'The part-year figure of a member whose first contract starts during the year.' }),
     leaveYears: z.array(leaveYearSchema).meta({ description: 'The years to offer, latest first.' }),

@@ -62,6 +62,10 @@ async function describeBalance(context, actor, member, date) {
     canManage && balance.contractDays !== null
       ? suggestPartYearAdjustment(leaveYear, balance.contractDays, contractVersions[0].startDate)
       : null;
+  // The reason also matches an edited figure, or one from before a contract change, so none is deducted twice.
+  const isSuggestionApplied = adjustments.some(
+    ({ days, reason }) => days === suggestion?.days || reason === suggestion?.reason,
+  );
   const { workingWeekdays, worksBankHolidays } = getWorkingPattern(
     contractVersions,
     clampToLeaveYear(leaveYear, today),
@@ -73,7 +77,7 @@ async function describeBalance(context, actor, member, date) {
     workingWeekdays,
     worksBankHolidays,
     adjustments,
-    suggestedAdjustment: adjustments.some(({ days }) => days === suggestion?.days) ? null : suggestion,
+    suggestedAdjustment: isSuggestionApplied ? null : suggestion,
     leaveYears: listSelectableYears(organisation, member, today),
   };
 }

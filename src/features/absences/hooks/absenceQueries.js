@@ -3,12 +3,12 @@ import { fetchAbsenceCalendar, fetchBankHolidays } from '../api/absenceRequests'
 
 const absenceKeys = {
   bankHolidays: ['absences', 'bankHolidays'],
-  calendar: (filter) => ['absences', 'calendar', filter],
+  getCalendar: (filter) => ['absences', 'calendar', filter],
 };
 
 export function useAbsenceCalendarQuery(filter) {
   return useQuery({
-    queryKey: absenceKeys.calendar(filter),
+    queryKey: absenceKeys.getCalendar(filter),
     queryFn: () => fetchAbsenceCalendar(filter),
     meta: { topics: ['absences', 'members', 'organisation'] },
   });

@@ -24,7 +24,7 @@ export function AdjustAllowanceSheet({ balance, onClose }) {
 
   function applySuggestion() {
     form.reset(
-      { sign: '-', days: String(-suggestedAdjustment.days), reason: 'Part year' },
+      { sign: '-', days: String(-suggestedAdjustment.days), reason: suggestedAdjustment.reason },
       { keepDefaultValues: true },
     );
   }

@@ -31,7 +31,7 @@ export function PreviewNotice({ query: { data: preview, error, refetch } }) {
 
   const { dates, days, balanceEffect, opensPreviousNightShift } = preview;
   const nightShiftText = opensPreviousNightShift
-    ? ' The night shift before runs into it, so it opens too.'
+    ? " The previous night's shift runs into this leave and will become open too."
     : '';
   return (
     <BalanceEffectBanner

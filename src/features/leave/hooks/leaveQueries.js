@@ -19,11 +19,11 @@ import {
 } from '../api/leaveRequests';
 
 const leaveKeys = {
-  balance: (filter) => ['leave', 'balance', filter],
-  teamBalances: (filter) => ['leave', 'teamBalances', filter],
-  list: (filter) => ['leave', 'list', filter],
-  detail: (requestId) => ['leave', 'detail', requestId],
-  preview: (body) => ['leave', 'preview', body],
+  getBalance: (filter) => ['leave', 'balance', filter],
+  getTeamBalances: (filter) => ['leave', 'teamBalances', filter],
+  getList: (filter) => ['leave', 'list', filter],
+  getDetail: (requestId) => ['leave', 'detail', requestId],
+  getPreview: (body) => ['leave', 'preview', body],
 };
 const balanceMeta = { topics: ['absences', 'members', 'organisation'] };
 const impactMeta = { topics: [...balanceMeta.topics, 'rota', 'cover'] };
@@ -32,7 +32,7 @@ const mutationMeta = { topics: ['absences', 'rota'] };
 /** @param {{ membershipId: string, date?: string }} filter `date` selects the leave year. Default: today. */
 export function useLeaveBalanceQuery(filter) {
   return useQuery({
-    queryKey: leaveKeys.balance(filter),
+    queryKey: leaveKeys.getBalance(filter),
     queryFn: () => fetchLeaveBalance(filter),
     placeholderData: keepPreviousData,
     meta: balanceMeta,
@@ -41,7 +41,7 @@ export function useLeaveBalanceQuery(filter) {
 
 export function useTeamBalancesQuery(filter) {
   return useQuery({
-    queryKey: leaveKeys.teamBalances(filter),
+    queryKey: leaveKeys.getTeamBalances(filter),
     queryFn: () => fetchTeamBalances(filter),
     placeholderData: keepPreviousData,
     meta: balanceMeta,
@@ -51,7 +51,7 @@ export function useTeamBalancesQuery(filter) {
 export function useLeaveRequestsQuery(filter) {
   return useInfiniteQuery({
     ...PAGED_QUERY_OPTIONS,
-    queryKey: leaveKeys.list(filter),
+    queryKey: leaveKeys.getList(filter),
     queryFn: ({ pageParam }) => fetchLeaveRequests({ ...filter, cursor: pageParam }),
     meta: balanceMeta,
   });
@@ -59,7 +59,7 @@ export function useLeaveRequestsQuery(filter) {
 
 export function useLeaveRequestQuery(requestId) {
   return useQuery({
-    queryKey: leaveKeys.detail(requestId),
+    queryKey: leaveKeys.getDetail(requestId),
     queryFn: () => fetchLeaveRequest(requestId),
     meta: impactMeta,
   });
@@ -68,7 +68,7 @@ export function useLeaveRequestQuery(requestId) {
 /** Runs once `body` has a member and dates. */
 export function useLeavePreviewQuery(body) {
   return useQuery({
-    queryKey: leaveKeys.preview(body),
+    queryKey: leaveKeys.getPreview(body),
     queryFn: () => fetchLeavePreview(body),
     enabled: Boolean(body.membershipId && body.startDate),
     placeholderData: keepPreviousData,
@@ -82,7 +82,7 @@ export function useCreateLeaveMutation() {
   return useMutation({
     mutationFn: createLeave,
     onSuccess: (request) =>
-      prependPagedItem(queryClient, leaveKeys.list({ membershipId: request.membershipId }), request),
+      prependPagedItem(queryClient, leaveKeys.getList({ membershipId: request.membershipId }), request),
     meta: mutationMeta,
   });
 }
@@ -91,9 +91,9 @@ export function useChangeLeaveMutation() {
   const queryClient = useQueryClient();
 
   function updateCaches(request) {
-    replacePagedItem(queryClient, leaveKeys.list({ membershipId: request.membershipId }), request);
+    replacePagedItem(queryClient, leaveKeys.getList({ membershipId: request.membershipId }), request);
     queryClient.setQueryData(
-      leaveKeys.detail(request.id),
+      leaveKeys.getDetail(request.id),
       (detail) => detail && { ...detail, ...request, impact: null },
     );
   }
@@ -106,7 +106,7 @@ export function useAdjustAllowanceMutation() {
 
   function updateCaches(balance) {
     queryClient.setQueriesData(
-      { queryKey: leaveKeys.balance({ membershipId: balance.membershipId }) },
+      { queryKey: leaveKeys.getBalance({ membershipId: balance.membershipId }) },
       (cachedBalance) =>
         cachedBalance?.leaveYear.startDate === balance.leaveYear.startDate ? balance : cachedBalance,
     );

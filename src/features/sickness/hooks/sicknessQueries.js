@@ -16,8 +16,8 @@ import {
 
 const sicknessKeys = {
   lists: ['sickness', 'list'],
-  list: (filter) => ['sickness', 'list', filter],
-  detail: (episodeId) => ['sickness', 'detail', episodeId],
+  getList: (filter) => ['sickness', 'list', filter],
+  getDetail: (episodeId) => ['sickness', 'detail', episodeId],
 };
 const listMeta = { topics: ['absences', 'members', 'organisation'] };
 const detailMeta = { topics: [...listMeta.topics, 'rota'] };
@@ -27,7 +27,7 @@ const mutationMeta = { topics: ['absences'] };
 export function useEpisodesQuery(filter) {
   return useInfiniteQuery({
     ...PAGED_QUERY_OPTIONS,
-    queryKey: sicknessKeys.list(filter),
+    queryKey: sicknessKeys.getList(filter),
     queryFn: ({ pageParam }) => fetchEpisodes({ ...filter, cursor: pageParam }),
     meta: listMeta,
   });
@@ -35,7 +35,7 @@ export function useEpisodesQuery(filter) {
 
 export function useEpisodeQuery(episodeId) {
   return useQuery({
-    queryKey: sicknessKeys.detail(episodeId),
+    queryKey: sicknessKeys.getDetail(episodeId),
     queryFn: () => fetchEpisode(episodeId),
     meta: detailMeta,
   });
@@ -46,9 +46,9 @@ function useEpisodeMutation(mutationFn) {
 
   function updateCaches(episode) {
     // An entry created by `setQueryData` has no `meta.topics`, so only an existing one is replaced.
-    queryClient.setQueryData(sicknessKeys.detail(episode.id), (cachedEpisode) => cachedEpisode && episode);
+    queryClient.setQueryData(sicknessKeys.getDetail(episode.id), (cachedEpisode) => cachedEpisode && episode);
     replacePagedItem(queryClient, sicknessKeys.lists, episode);
-    prependPagedItem(queryClient, sicknessKeys.list({ membershipId: episode.membershipId }), episode);
+    prependPagedItem(queryClient, sicknessKeys.getList({ membershipId: episode.membershipId }), episode);
   }
 
   return useMutation({ mutationFn, onSuccess: updateCaches, meta: mutationMeta });
