@@ -16,6 +16,13 @@ test('account', async ({ demo, openDevice }) => {
   await saveScreenshot(page, 'account-privacy');
 });
 
+test('email change', async ({ team, openDevice }) => {
+  const page = await openDevice(team.staff, '/account');
+  await pressButton(page, 'Edit details');
+  await fillField(page, 'Email', 'tom.hale@example.com');
+  await saveScreenshot(page, 'account-new-email');
+});
+
 test('account deletion by the last Owner', async ({ team, openDevice }) => {
   const page = await openDevice(team.owner, '/account');
   await pressButton(page, 'Delete account');

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { AppText, ListRow, StatusLabel } from '../../../components';
 import { formatDateWithYear } from '../../../lib/dateFormats';
 import { formatMoney } from '../../../lib/numberFormats';
+import { formatWeekdays } from '../../../lib/weekdayFormats';
 import { joinDetails } from '../../../lib/textFormats';
 import { createStyleHook } from '../../../theme';
 import { useProfile } from '../../session';
-import { formatWeekdays } from '../lib/weekdayFormats';
 
 const LABELS_BY_STATUS = {
   current: { label: 'Current', tone: 'success' },

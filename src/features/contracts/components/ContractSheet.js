@@ -11,10 +11,10 @@ import {
   showToast,
   SwitchField,
   TextField,
+  WeekdaysField,
 } from '../../../components';
 import { formatDateWithYear } from '../../../lib/dateFormats';
 import { useDeleteContractMutation, useSaveContractMutation } from '../hooks/contractQueries';
-import { WorkingWeekdaysField } from './WorkingWeekdaysField';
 
 function buildFormValues({
   startDate,
@@ -102,7 +102,12 @@ export function ContractSheet({ member, contract, canEditRate, onClose }) {
             inputMode="decimal"
           />
         )}
-        <WorkingWeekdaysField control={control} />
+        <WeekdaysField
+          control={control}
+          name="workingWeekdays"
+          label="Working days"
+          hint="Leave is counted on these days."
+        />
         <RowGroup>
           <SwitchField
             control={control}
