@@ -5,9 +5,10 @@ import { calendarFeeds } from '../../src/db/schema/calendarFeeds.js';
 import { leaveRequests } from '../../src/db/schema/leave.js';
 import { devices } from '../../src/db/schema/notifications.js';
 import { publishedShifts, shifts } from '../../src/db/schema/rota.js';
+import { sicknessEpisodes } from '../../src/db/schema/sickness.js';
 import { swapRequests } from '../../src/db/schema/swaps.js';
 import { timeEntries } from '../../src/db/schema/timeEntries.js';
-import { createLeaveRequest } from '../factories/absences.js';
+import { createLeaveRequest, createSicknessEpisode } from '../factories/absences.js';
 import { createUnavailablePeriod } from '../factories/cover.js';
 import { insertRow } from '../factories/rows.js';
 import { createPublishedShift } from '../factories/shifts.js';
@@ -103,6 +104,14 @@ describe('POST /members/:id/remove', () => {
 
     expect(await server.db.$count(devices, eq(devices.membershipId, membershipId))).toBe(0);
     expect(await server.db.$count(calendarFeeds, eq(calendarFeeds.membershipId, membershipId))).toBe(0);
+  });
+
+  it('ends a sickness episode that has no end date', async () => {
+    const episode = await createSicknessEpisode(team, { startDate: '2027-01-04', endDate: null });
+
+    await postRemoval(team.staff);
+
+    expect(await reloadRow(sicknessEpisodes, episode)).toMatchObject({ endDate: '2027-01-12' });
   });
 
   it("deletes the member's unavailable periods", async () => {

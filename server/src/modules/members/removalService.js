@@ -9,30 +9,27 @@ import { cancelPendingLeave } from '../leave/removal.js';
 import { broadcastToOrganisation, disconnectMembers } from '../liveUpdates/broadcasts.js';
 import { revokeMemberDevices } from '../notifications/deviceService.js';
 import { openMemberShifts } from '../shifts/openMemberShifts.js';
+import { endOngoingSickness } from '../sickness/removal.js';
 import { cancelMemberSwaps } from '../swaps/removal.js';
 import { lockMemberAndOwners, requireOtherOwner } from './ownerLocks.js';
 
-async function openFutureShifts(tx, member) {
-  const currentTime = tx.getCurrentTime();
-  const [{ timezone }] = await tx.db.select().from(organisations).where(eq(organisations.id, member.orgId));
-  await openMemberShifts(tx, member, {
-    fromDate: toLocalDate(currentTime, timezone),
-    isAffected: (shift) => shift.start > currentTime,
-  });
-}
-
 /** Applies every effect of removal without the last-Owner check. The caller holds the membership lock. */
 export async function applyRemoval(tx, member) {
+  const currentTime = tx.getCurrentTime();
+  const [{ timezone }] = await tx.db.select().from(organisations).where(eq(organisations.id, member.orgId));
+  const today = toLocalDate(currentTime, timezone);
+
   // `removedAt` records the end of an active membership, so a declined applicant is not former staff.
-  const removedAt = member.status === 'active' ? tx.getCurrentTime() : member.removedAt;
+  const removedAt = member.status === 'active' ? currentTime : member.removedAt;
   const branchIds = member.formerBranchIds ?? member.branchIds;
   await tx.db
     .update(memberships)
     .set({ status: 'removed', removedAt, branchIds, formerBranchIds: null })
     .where(eq(memberships.id, member.id));
 
-  await openFutureShifts(tx, member);
+  await openMemberShifts(tx, member, { fromDate: today, isAffected: (shift) => shift.start > currentTime });
   await cancelPendingLeave(tx, member);
+  await endOngoingSickness(tx, member, today);
   await cancelMemberSwaps(tx, member);
   await flagOpenEntry(tx, member);
   await revokeMemberDevices(tx, member.id);
