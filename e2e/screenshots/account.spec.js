@@ -6,9 +6,6 @@ import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 test('account', async ({ demo, openDevice }) => {
   const page = await openDevice(demo.members.priya, '/account');
   await saveScreenshot(page, 'account');
-  await pressButton(page, 'Edit details');
-  await saveScreenshot(page, 'account-details');
-  await pressButton(page, 'Close');
   await pressButton(page, 'Change password');
   await saveScreenshot(page, 'account-password');
   await pressButton(page, 'Close');
@@ -16,16 +13,18 @@ test('account', async ({ demo, openDevice }) => {
   await saveScreenshot(page, 'account-privacy');
 });
 
-test('email change', async ({ team, openDevice }) => {
-  const page = await openDevice(team.staff, '/account');
+test('account details', async ({ demo, openDevice }) => {
+  const page = await openDevice(demo.members.priya, '/account');
   await pressButton(page, 'Edit details');
-  await fillField(page, 'Email', 'tom.hale@example.com');
+  await saveScreenshot(page, 'account-details');
+  await fillField(page, 'Email', 'priya.nair@example.com');
   await saveScreenshot(page, 'account-new-email');
 });
 
 test('account deletion by the last Owner', async ({ team, openDevice }) => {
   const page = await openDevice(team.owner, '/account');
   await pressButton(page, 'Delete account');
+  await saveScreenshot(page, 'account-deletion');
   await fillField(page, 'Password', USER_PASSWORD);
   await pressButton(page, 'Delete my account');
   await getText(page, /only Owner/).waitFor();
