@@ -10,7 +10,7 @@ export function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
-export async function runMaintenanceQuery(text, values) {
+async function runMaintenanceQuery(text, values) {
   const client = new pg.Client({
     connectionString: buildDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,

@@ -25,6 +25,7 @@ function describeOperation({
   permissions,
   params,
   query,
+  headers,
   body,
   requestBody,
   responses,
@@ -35,7 +36,11 @@ function describeOperation({
     security: access === 'public' ? [] : [{ accessToken: [] }],
     'x-access': access,
     'x-permissions': permissions,
-    requestParams: { ...(params && { path: params }), ...(query && { query }) },
+    requestParams: {
+      ...(params && { path: params }),
+      ...(query && { query }),
+      ...(headers && { header: headers }),
+    },
     requestBody: body ? { required: true, ...describeJson(body) } : requestBody,
     responses: {
       ...Object.fromEntries(Object.entries(responses).map(describeResponse)),
@@ -45,7 +50,7 @@ function describeOperation({
 }
 
 /** Lists each route's `defineOperation` argument, with its `method` and its OpenAPI `path`. */
-export function listOperations() {
+function listOperations() {
   return createRouter().stack.map(({ route }) => {
     const layer = route.stack.find(({ handle }) => handle.operation);
     if (!layer) throw new Error(`Route ${route.path} has no defineOperation middleware`);

@@ -42,10 +42,9 @@ function listNestedPaths(value, path) {
 function listInputPaths(operation, request) {
   const bodySchema = resolveSchema(operation.requestBody?.content['application/json']?.schema);
   return [
-    ...(operation.parameters ?? []).map((parameter) => [
-      parameter.in === 'path' ? 'params' : 'query',
-      parameter.name,
-    ]),
+    ...(operation.parameters ?? [])
+      .filter((parameter) => parameter.in !== 'header')
+      .map((parameter) => [parameter.in === 'path' ? 'params' : 'query', parameter.name]),
     ...Object.keys(bodySchema?.properties ?? {}).map((name) => ['body', name]),
     ...(bodySchema ? listNestedPaths(request.body, ['body']) : []),
   ];

@@ -15,7 +15,6 @@ import { organisationRoutes } from '../screens/organisation/routes';
 import { patternRoutes } from '../screens/patterns/routes';
 import { payrollRoutes } from '../screens/payroll/routes';
 import { reportRoutes } from '../screens/reports/routes';
-import { rotaRoutes } from '../screens/rota/routes';
 import { sicknessRoutes } from '../screens/sickness/routes';
 import { staffRoutes } from '../screens/staff/routes';
 import { swapRoutes } from '../screens/swaps/routes';
@@ -41,7 +40,6 @@ export const STACK_ROUTES = [
   ...patternRoutes,
   ...payrollRoutes,
   ...reportRoutes,
-  ...rotaRoutes,
   ...sicknessRoutes,
   ...staffRoutes,
   ...swapRoutes,

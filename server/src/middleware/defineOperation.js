@@ -35,6 +35,7 @@ function parseInput(schema, input) {
  * @param {string[]} [definition.permissions] All are required. The service checks the branch.
  * @param {import('zod').ZodObject} [definition.params]
  * @param {import('zod').ZodObject} [definition.query]
+ * @param {import('zod').ZodObject} [definition.headers]
  * @param {import('zod').ZodType} [definition.body] The JSON body.
  * @param {object} [definition.requestBody] An OpenAPI request body, for other media types.
  * @param {object} definition.responses By status: a JSON schema, null for no body, or an OpenAPI response.
@@ -49,6 +50,7 @@ export function defineOperation(definition) {
     req.input = {
       params: parseInput(operation.params, req.params),
       query: parseInput(operation.query, req.query),
+      headers: parseInput(operation.headers, req.headers),
       body: parseInput(operation.body, req.body),
     };
     next();

@@ -4,9 +4,12 @@ import { assertResponseContract } from './responseContract.js';
 /** An HTTP client that checks every response against openapi.json. */
 export function createApiClient(baseUrl, getAccessToken) {
   /** With `file` (`{ content, name }`) the request is multipart, and `body` holds its text fields. */
-  async function sendRequest(method, path, { query, body, file } = {}) {
-    const headers = getAccessToken ? { Authorization: `Bearer ${await getAccessToken()}` } : {};
-    const request = supertest(baseUrl)[method](path).set(headers).query(query);
+  async function sendRequest(method, path, { query, headers, body, file } = {}) {
+    const authorization = getAccessToken ? { Authorization: `Bearer ${await getAccessToken()}` } : {};
+    const request = supertest(baseUrl)
+      [method](path)
+      .set({ ...authorization, ...headers })
+      .query(query);
     const response = await (file
       ? request.field(body ?? {}).attach('file', file.content, file.name)
       : request.send(body));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
+import { idempotencyHeadersSchema, runIdempotentWrite } from '../idempotency/idempotencyKeys.js';
 import {
   announcementBodySchema,
   announcementIdsBodySchema,
@@ -33,11 +34,15 @@ export function registerAnnouncementRoutes(router, context) {
       operationId: 'createAnnouncement',
       summary: 'Post an announcement to a branch or to everyone',
       permissions: ['rota.edit'],
+      headers: idempotencyHeadersSchema,
       body: announcementBodySchema,
       responses: { 201: announcementSchema },
     }),
     async (req, res) => {
-      res.status(201).json(await createAnnouncement(context, req.actor, req.input.body));
+      const result = await runIdempotentWrite(context, req, (tx) =>
+        createAnnouncement(tx, req.actor, req.input.body),
+      );
+      res.status(201).json(result);
     },
   );
 

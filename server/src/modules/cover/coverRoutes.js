@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, idParamsSchema, weekStartSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
+import { idempotencyHeadersSchema, runIdempotentWrite } from '../idempotency/idempotencyKeys.js';
 import { createCoverRule, deleteCoverRule, listCoverRules, updateCoverRule } from './coverRuleService.js';
 import {
   assignCoverBodySchema,
@@ -125,11 +126,14 @@ export function registerCoverRoutes(router, context) {
       operationId: 'assignCover',
       summary: 'Assign an unfilled or new shift, and publish it alone',
       permissions: ['rota.edit'],
+      headers: idempotencyHeadersSchema,
       body: assignCoverBodySchema,
       responses: { 200: coverSearchSchema },
     }),
     async (req, res) => {
-      const shiftId = await assignCover(context, req.actor, req.input.body);
+      const shiftId = await runIdempotentWrite(context, req, (tx) =>
+        assignCover(tx, req.actor, req.input.body),
+      );
       res.json(await searchCover(context, req.actor, { shiftId }));
     },
   );
@@ -140,11 +144,14 @@ export function registerCoverRoutes(router, context) {
       operationId: 'offerCover',
       summary: 'Offer an unfilled or new shift to all who can cover it, and publish it alone',
       permissions: ['rota.edit'],
+      headers: idempotencyHeadersSchema,
       body: coverTargetSchema,
       responses: { 200: coverSearchSchema },
     }),
     async (req, res) => {
-      const shiftId = await offerCover(context, req.actor, req.input.body);
+      const shiftId = await runIdempotentWrite(context, req, (tx) =>
+        offerCover(tx, req.actor, req.input.body),
+      );
       res.json(await searchCover(context, req.actor, { shiftId }));
     },
   );

@@ -1,5 +1,6 @@
 import { idParamsSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
+import { idempotencyHeadersSchema, runIdempotentWrite } from '../idempotency/idempotencyKeys.js';
 import {
   adjustmentBodySchema,
   leaveBalanceSchema,
@@ -45,11 +46,15 @@ export function registerBalanceRoutes(router, context) {
       summary: "Add days to a year's allowance, or subtract them",
       permissions: ['leave.approve'],
       params: idParamsSchema,
+      headers: idempotencyHeadersSchema,
       body: adjustmentBodySchema,
       responses: { 201: leaveBalanceSchema },
     }),
     async (req, res) => {
-      res.status(201).json(await adjustAllowance(context, req.actor, req.input.params.id, req.input.body));
+      const result = await runIdempotentWrite(context, req, (tx) =>
+        adjustAllowance(tx, req.actor, req.input.params.id, req.input.body),
+      );
+      res.status(201).json(result);
     },
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
+import { idempotencyHeadersSchema, runIdempotentWrite } from '../idempotency/idempotencyKeys.js';
 import { rotaChangeSchema, savedShiftSchema } from '../rota/rotaSchemas.js';
 import { attachRotaWeekView } from '../rota/rotaWeekService.js';
 import {
@@ -48,11 +49,14 @@ export function registerShiftRoutes(router, context) {
       operationId: 'createShift',
       summary: 'Add a shift to the working copy',
       permissions: ['rota.edit'],
+      headers: idempotencyHeadersSchema,
       body: createShiftBodySchema,
       responses: { 201: savedShiftSchema },
     }),
     async (req, res) => {
-      const result = await createShift(context, req.actor, req.input.body);
+      const result = await runIdempotentWrite(context, req, (tx) =>
+        createShift(tx, req.actor, req.input.body),
+      );
       res.status(201).json(await attachRotaWeekView(context, req.actor, result));
     },
   );

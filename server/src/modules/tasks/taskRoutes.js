@@ -1,5 +1,6 @@
 import { idParamsSchema } from '../../lib/schemas.js';
 import { defineOperation } from '../../middleware/defineOperation.js';
+import { idempotencyHeadersSchema, runIdempotentWrite } from '../idempotency/idempotencyKeys.js';
 import { getTask, listTasks } from './taskLookup.js';
 import {
   checklistItemBodySchema,
@@ -31,11 +32,15 @@ export function registerTaskRoutes(router, context) {
     defineOperation({
       operationId: 'createTask',
       summary: 'Create a task; one for another member needs rota.edit',
+      headers: idempotencyHeadersSchema,
       body: taskBodySchema,
       responses: { 201: taskSchema },
     }),
     async (req, res) => {
-      res.status(201).json(await createTask(context, req.actor, req.input.body));
+      const result = await runIdempotentWrite(context, req, (tx) =>
+        createTask(tx, req.actor, req.input.body),
+      );
+      res.status(201).json(result);
     },
   );
 

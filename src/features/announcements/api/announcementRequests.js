@@ -1,4 +1,5 @@
 import { httpClient } from '../../../api/httpClient';
+import { postWithIdempotencyKey } from '../../../api/idempotentRequests';
 
 /** @typedef {import('../../../api/schema').components['schemas']} Schemas */
 
@@ -13,7 +14,7 @@ export async function fetchAnnouncementPage(cursor) {
  * @returns {Promise<Schemas['Announcement']>}
  */
 export async function postAnnouncement(body) {
-  const { data } = await httpClient.post('/announcements', body);
+  const { data } = await postWithIdempotencyKey('/announcements', body);
   return data;
 }
 

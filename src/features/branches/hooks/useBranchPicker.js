@@ -13,14 +13,16 @@ const ALL_BRANCHES_OPTION = { value: null, label: 'All branches' };
  * @param {{ allowsAll?: boolean }} [options] With `allowsAll`, `branchId` is null for all branches.
  */
 export function useBranchPicker({ allowsAll = false } = {}) {
-  const { branches } = useProfile();
+  const { branches, membership } = useProfile();
   const navigation = useNavigation();
   const { params } = useRoute();
   const [isOpen, setIsOpen] = useState(false);
 
   const branchOptions = useBranchOptions();
   const options = allowsAll ? [ALL_BRANCHES_OPTION, ...branchOptions] : branchOptions;
-  const selectedOption = options.find(({ value }) => value === params?.branchId) ?? options[0];
+  const findOption = (branchId) => options.find(({ value }) => value === branchId);
+  const defaultBranchId = allowsAll ? null : membership.branchIds[0];
+  const selectedOption = findOption(params?.branchId) ?? findOption(defaultBranchId) ?? options[0];
   const hasChoice = branches.length > 1;
 
   return {

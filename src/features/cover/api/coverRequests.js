@@ -1,4 +1,5 @@
 import { httpClient } from '../../../api/httpClient';
+import { postWithIdempotencyKey } from '../../../api/idempotentRequests';
 
 /** @typedef {import('../../../api/schema').components['schemas']} Schemas */
 
@@ -49,7 +50,7 @@ export async function searchCover(target) {
  * @returns {Promise<Schemas['CoverSearch']>}
  */
 export async function assignCover(body) {
-  const { data } = await httpClient.post('/cover/assign', body);
+  const { data } = await postWithIdempotencyKey('/cover/assign', body);
   return data;
 }
 
@@ -58,6 +59,6 @@ export async function assignCover(body) {
  * @returns {Promise<Schemas['CoverSearch']>}
  */
 export async function offerCover(target) {
-  const { data } = await httpClient.post('/cover/offer', target);
+  const { data } = await postWithIdempotencyKey('/cover/offer', target);
   return data;
 }

@@ -1,4 +1,5 @@
 import { httpClient } from '../../../api/httpClient';
+import { postWithIdempotencyKey } from '../../../api/idempotentRequests';
 
 /** @typedef {import('../../../api/schema').components['schemas']} Schemas */
 
@@ -16,7 +17,7 @@ export async function fetchTeamBalances({ branchId, date }) {
 
 /** @param {Schemas['LeaveAdjustmentBody'] & { membershipId: string }} adjustment */
 export async function adjustAllowance({ membershipId, ...body }) {
-  const { data } = await httpClient.post(`/members/${membershipId}/leave-adjustments`, body);
+  const { data } = await postWithIdempotencyKey(`/members/${membershipId}/leave-adjustments`, body);
   return data;
 }
 

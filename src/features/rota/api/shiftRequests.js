@@ -1,4 +1,5 @@
 import { httpClient } from '../../../api/httpClient';
+import { postWithIdempotencyKey } from '../../../api/idempotentRequests';
 
 /** @typedef {import('../../../api/schema').components['schemas']} Schemas */
 
@@ -22,7 +23,9 @@ export async function fetchShiftPreview(body) {
  * @returns {Promise<Schemas['SavedShift']>}
  */
 export async function saveShift({ id, ...body }) {
-  const { data } = await (id ? httpClient.put(`/shifts/${id}`, body) : httpClient.post('/shifts', body));
+  const { data } = await (id
+    ? httpClient.put(`/shifts/${id}`, body)
+    : postWithIdempotencyKey('/shifts', body));
   return data;
 }
 

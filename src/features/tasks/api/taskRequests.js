@@ -1,4 +1,5 @@
 import { httpClient } from '../../../api/httpClient';
+import { postWithIdempotencyKey } from '../../../api/idempotentRequests';
 
 /** @typedef {import('../../../api/schema').components['schemas']} Schemas */
 
@@ -35,7 +36,7 @@ export async function fetchTask(taskId) {
  * @returns {Promise<Schemas['Task']>}
  */
 export async function saveTask({ id, ...body }) {
-  const { data } = await (id ? httpClient.put(`/tasks/${id}`, body) : httpClient.post('/tasks', body));
+  const { data } = await (id ? httpClient.put(`/tasks/${id}`, body) : postWithIdempotencyKey('/tasks', body));
   return data;
 }
 
