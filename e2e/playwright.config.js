@@ -45,6 +45,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'bench', testDir: 'bench', workers: 1 },
     { name: 'light', testDir: 'screenshots', use: { colorScheme: 'light' } },
     { name: 'dark', testDir: 'screenshots', use: { colorScheme: 'dark' } },
     { name: 'narrow', testDir: 'screenshots', use: { viewport: { width: 360, height: 740 } } },

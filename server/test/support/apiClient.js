@@ -6,10 +6,8 @@ export function createApiClient(baseUrl, getAccessToken) {
   /** With `file` (`{ content, name }`) the request is multipart, and `body` holds its text fields. */
   async function sendRequest(method, path, { query, headers, body, file } = {}) {
     const authorization = getAccessToken ? { Authorization: `Bearer ${await getAccessToken()}` } : {};
-    const request = supertest(baseUrl)
-      [method](path)
-      .set({ ...authorization, ...headers })
-      .query(query);
+    const request = supertest(baseUrl)[method](path).query(query);
+    request.set({ ...authorization, ...headers });
     const response = await (file
       ? request.field(body ?? {}).attach('file', file.content, file.name)
       : request.send(body));
