@@ -27,7 +27,8 @@ test(
     await pressButton(page, /^Approve/);
     await pressButton(page, 'Back');
     await expect(getText(page, 'Rate missing')).toBeVisible();
-    await expect(getText(page, 'Before you export')).toBeHidden();
+    await expect(getText(page, 'No hourly rate')).toBeVisible();
+    await expect(getText(page, 'Flagged entry')).toBeHidden();
     await pressButton(page, 'Lock');
     await pressButton(page, 'Lock period');
     await expect(getText(page, 'Locked by Olivia Grant')).toBeVisible();
