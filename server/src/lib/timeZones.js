@@ -43,6 +43,8 @@ export function toInstant(date, time, timezone) {
   const localAsUtc = new Date(`${date}T${time}:00Z`);
   const offsetBefore = getUtcOffsetMinutes(localAsUtc.getTime() - DAY_MS, timezone);
   const offsetAfter = getUtcOffsetMinutes(localAsUtc.getTime() + DAY_MS, timezone);
+  if (offsetBefore === offsetAfter) return addMinutes(localAsUtc, -offsetBefore);
+
   const isOffsetInEffect = (offset) =>
     getUtcOffsetMinutes(addMinutes(localAsUtc, -offset), timezone) === offset;
   return addMinutes(localAsUtc, -([offsetBefore, offsetAfter].find(isOffsetInEffect) ?? offsetBefore));

@@ -49,6 +49,7 @@ export const memberships = pgTable(
   (table) => [
     unique('memberships_unique_user').on(table.userId, table.orgId),
     uniqueIndex('memberships_unique_payroll_number').on(table.orgId, sql`lower(payroll_number)`),
+    index('memberships_by_role').on(table.roleId),
     index('memberships_by_organisation').on(table.orgId),
   ],
 );

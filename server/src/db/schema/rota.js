@@ -49,8 +49,8 @@ function defineShiftColumns() {
 }
 
 // Drizzle cannot declare the `<table>_no_overlap` exclusion constraints; a custom migration adds them.
-function defineShiftConstraints(tableName) {
-  return (table) => [
+function defineShiftConstraints(tableName, table) {
+  return [
     index(`${tableName}_by_week`).on(table.rotaWeekId),
     index(`${tableName}_by_branch`).on(table.branchId, table.date),
     index(`${tableName}_by_member`).on(table.membershipId, table.date),
@@ -68,7 +68,7 @@ export const shifts = pgTable(
     // Identifies the copied shift or pattern item that this row came from, so that it is added only once.
     sourceKey: text(),
   },
-  defineShiftConstraints('shifts'),
+  (table) => defineShiftConstraints('shifts', table),
 );
 
 /** The copy that staff see. A shift has the same id in both tables. */
@@ -79,5 +79,10 @@ export const publishedShifts = pgTable(
     // `{ date, startTime, endTime }` before a republish changed them for the same assignee.
     previousTimes: jsonb(),
   },
-  defineShiftConstraints('published_shifts'),
+  (table) => [
+    ...defineShiftConstraints('published_shifts', table),
+    index('published_shifts_open')
+      .on(table.start)
+      .where(sql`membership_id is null`),
+  ],
 );

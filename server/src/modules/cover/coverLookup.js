@@ -1,13 +1,12 @@
 import { and, between, eq, isNull, sql } from 'drizzle-orm';
-import { defineBulkStatement } from '../../db/jsonStatements.js';
+import { defineBatchStatement } from '../../db/jsonStatements.js';
 import { coverRules } from '../../db/schema/cover.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { branches } from '../../db/schema/organisations.js';
 import { publishedShifts, shifts } from '../../db/schema/rota.js';
-import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays } from '../../lib/dates.js';
-import { listAbsences } from '../absences/absenceLookup.js';
+import { buildAbsenceQuery } from '../absences/absenceLookup.js';
 import { isCoveringShift } from '../rota/coverage.js';
 
 /**
@@ -24,51 +23,48 @@ import { isCoveringShift } from '../rota/coverage.js';
 
 const NO_ASSIGNEE = { name: null, roleLabels: [], absences: [] };
 
-const selectBranchRules = defineStatement('select_branch_cover_rules', (db) =>
-  db
-    .select({
-      branch: { id: branches.id, name: branches.name, minCover: branches.minCover },
-      rule: coverRules,
-    })
-    .from(branches)
-    .leftJoin(coverRules, eq(coverRules.branchId, branches.id))
-    .where(and(sql`${branches.id} = any(${sql.placeholder('branchIds')})`, isNull(branches.archivedAt)))
-    .orderBy(branches.name, coverRules.id),
-);
+const isListedBranch = (column) => sql`${column} = any(${sql.placeholder('branchIds')})`;
 
 // Most shifts share their times with others, so grouping them leaves far fewer rows and instants to parse.
-function defineShiftGroupStatement(name, table) {
+function buildShiftGroupQuery(db, table) {
   const { branchId, date, start, end, startTime, endTime, breakMin } = table;
   const groupColumns = { start, end, branchId, date, startTime, endTime, breakMin };
-  return defineBulkStatement(name, (db) =>
-    db
-      .select({
-        ...groupColumns,
-        ids: sql`json_agg(${table.id})`,
-        membershipIds: sql`json_agg(${table.membershipId})`,
-        labels: sql`json_agg(${table.label})`,
-      })
-      .from(table)
-      .where(
-        and(
-          sql`${branchId} = any(${sql.placeholder('branchIds')})`,
-          between(date, sql.placeholder('fromDate'), sql.placeholder('toDate')),
-        ),
-      )
-      .groupBy(...Object.values(groupColumns))
-      .orderBy(start, end),
-  );
+  return db
+    .select({
+      ...groupColumns,
+      ids: sql`json_agg(${table.id})`,
+      membershipIds: sql`json_agg(${table.membershipId})`,
+      labels: sql`json_agg(${table.label})`,
+    })
+    .from(table)
+    .where(
+      and(isListedBranch(branchId), between(date, sql.placeholder('fromDate'), sql.placeholder('toDate'))),
+    )
+    .groupBy(...Object.values(groupColumns))
+    .orderBy(start, end);
 }
 
-const selectWorkingGroups = defineShiftGroupStatement('select_working_shift_groups', shifts);
-const selectPublishedGroups = defineShiftGroupStatement('select_published_shift_groups', publishedShifts);
+const defineCoverStatement = (name, table) =>
+  defineBatchStatement(name, (db) => ({
+    activeBranches: db
+      .select({ id: branches.id, name: branches.name, minCover: branches.minCover })
+      .from(branches)
+      .where(and(isListedBranch(branches.id), isNull(branches.archivedAt)))
+      .orderBy(branches.name),
+    rules: db.select().from(coverRules).where(isListedBranch(coverRules.branchId)).orderBy(coverRules.id),
+    groups: buildShiftGroupQuery(db, table),
+  }));
 
-const selectAssignees = defineBulkStatement('select_cover_assignees', (db) =>
-  db
+const selectWorkingCover = defineCoverStatement('select_working_cover', shifts);
+const selectPublishedCover = defineCoverStatement('select_published_cover', publishedShifts);
+
+const selectAssignees = defineBatchStatement('select_cover_assignees', (db) => ({
+  assignees: db
     .select({ id: memberships.id, name: memberships.name, roleLabels: memberships.roleLabels })
     .from(memberships)
     .where(sql`${memberships.id} = any(${sql.placeholder('membershipIds')})`),
-);
+  absences: buildAbsenceQuery(db),
+}));
 
 function expandShiftGroup(group, assigneesById) {
   const { date, start, end, startTime, endTime, breakMin } = group;
@@ -102,13 +98,11 @@ export async function loadBranchCovers(
   { branchIds, fromDate, toDate, isPublishedCopy = false },
 ) {
   const range = { fromDate: addDays(fromDate, -1), toDate: addDays(toDate, 1) };
-  const selectGroups = isPublishedCopy ? selectPublishedGroups : selectWorkingGroups;
-  const ruleRows = await selectBranchRules(context, { branchIds });
-  const groups = await selectGroups(context, { branchIds, ...range });
+  const selectCover = isPublishedCopy ? selectPublishedCover : selectWorkingCover;
+  const { activeBranches, rules, groups } = await selectCover(context, { branchIds, ...range });
 
   const membershipIds = [...new Set(groups.flatMap((group) => group.membershipIds))];
-  const assignees = await selectAssignees(context, { membershipIds });
-  const absences = await listAbsences(context, { membershipIds, ...range });
+  const { assignees, absences } = await selectAssignees(context, { membershipIds, ...range });
   const absencesByMember = groupBy(absences, (absence) => absence.membershipId);
   const assigneesById = new Map(
     assignees.map(({ id, name, roleLabels }) => [
@@ -117,11 +111,11 @@ export async function loadBranchCovers(
     ]),
   );
 
-  return [...groupBy(ruleRows, ({ branch }) => branch.id)].map(([branchId, rows]) => ({
-    branch: rows[0].branch,
-    rules: rows.map(({ rule }) => rule).filter(Boolean),
+  return activeBranches.map((branch) => ({
+    branch,
+    rules: rules.filter((rule) => rule.branchId === branch.id),
     shifts: groups
-      .filter((group) => group.branchId === branchId)
+      .filter((group) => group.branchId === branch.id)
       .flatMap((group) => expandShiftGroup(group, assigneesById)),
     absences,
     fromDate,

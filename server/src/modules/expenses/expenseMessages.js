@@ -1,8 +1,15 @@
 import { formatDate, getFirstName } from '../../lib/formatting.js';
 
+// Constructing a format takes far longer than using one.
+const formatsByCurrency = new Map();
+
 /** `£18.40` */
-export const formatAmount = ({ amount, currency }) =>
-  amount.toLocaleString('en-GB', { style: 'currency', currency });
+export function formatAmount({ amount, currency }) {
+  if (!formatsByCurrency.has(currency)) {
+    formatsByCurrency.set(currency, new Intl.NumberFormat('en-GB', { style: 'currency', currency }));
+  }
+  return formatsByCurrency.get(currency).format(amount);
+}
 
 /** `Travel` */
 export const formatCategory = ({ category }) => `${category[0].toUpperCase()}${category.slice(1)}`;

@@ -1,5 +1,5 @@
 import { and, between, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
-import { defineBulkStatement } from '../../db/jsonStatements.js';
+import { defineBatchStatement, defineBulkStatement } from '../../db/jsonStatements.js';
 import { expenses } from '../../db/schema/expenses.js';
 import { leaveCharges, leaveRequests } from '../../db/schema/leave.js';
 import { lockedItems } from '../../db/schema/payroll.js';
@@ -15,7 +15,7 @@ import { findHomeBranchId, removeSickDaysOnLeave } from './payrollItems.js';
 const fromDate = sql.placeholder('fromDate');
 const toDate = sql.placeholder('toDate');
 
-const selectLeaveAndExpenses = defineBulkStatement('select_payroll_leave_and_expenses', (db) => {
+function buildLeaveAndExpenseQuery(db) {
   const leaveQuery = db
     .select({
       kind: sql`${leaveRequests.type} || 'Leave'`,
@@ -54,9 +54,9 @@ const selectLeaveAndExpenses = defineBulkStatement('select_payroll_leave_and_exp
       ),
     );
   return leaveQuery.unionAll(expenseQuery);
-});
+}
 
-const selectEpisodes = defineStatement('select_payroll_sickness', (db) => {
+function buildEpisodeQuery(db) {
   const { id, membershipId, startDate, endDate } = sicknessEpisodes;
   return db
     .select({ id, membershipId, startDate, endDate })
@@ -68,7 +68,14 @@ const selectEpisodes = defineStatement('select_payroll_sickness', (db) => {
         or(isNull(endDate), gte(endDate, fromDate)),
       ),
     );
-});
+}
+
+const selectEpisodes = defineStatement('select_payroll_sickness', buildEpisodeQuery);
+
+const selectUnlockedRecords = defineBatchStatement('select_unlocked_payroll_records', (db) => ({
+  leaveAndExpenses: buildLeaveAndExpenseQuery(db),
+  episodes: buildEpisodeQuery(db),
+}));
 
 const selectLockedItems = defineBulkStatement('select_locked_items', (db) => {
   const { kind, recordId, membershipId, branchId, date, quantity, currency, ratePence, lockId } = lockedItems;
@@ -93,10 +100,8 @@ function getQueryValues(scope) {
   };
 }
 
-/** Lists the sick days of `scope` up to today from the current episodes, whether or not a period is locked. */
-export async function loadSickDays(context, scope) {
+function listSickDays(scope, episodes) {
   const lastDate = scope.toDate < scope.today ? scope.toDate : scope.today;
-  const episodes = await selectEpisodes(context, getQueryValues(scope));
   return episodes.flatMap((episode) => {
     const { id: recordId, membershipId } = episode;
     const dates = listSickDates(
@@ -117,11 +122,14 @@ export async function loadSickDays(context, scope) {
   });
 }
 
+/** Lists the sick days of `scope` up to today from the current episodes, whether or not a period is locked. */
+export async function loadSickDays(context, scope) {
+  return listSickDays(scope, await selectEpisodes(context, getQueryValues(scope)));
+}
+
 async function loadUnlockedItems(context, scope, branches) {
-  const rows = removeSickDaysOnLeave([
-    ...(await selectLeaveAndExpenses(context, getQueryValues(scope))),
-    ...(await loadSickDays(context, scope)),
-  ]);
+  const { leaveAndExpenses, episodes } = await selectUnlockedRecords(context, getQueryValues(scope));
+  const rows = removeSickDaysOnLeave([...leaveAndExpenses, ...listSickDays(scope, episodes)]);
   const homeBranchIds = new Map(
     scope.members.map((member) => [member.id, findHomeBranchId(member, branches)]),
   );

@@ -1,5 +1,5 @@
 // Published shifts with the branch details that a swap needs.
-import { and, between, eq, gt, gte, isNull, or, sql } from 'drizzle-orm';
+import { and, between, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { branches } from '../../db/schema/organisations.js';
 import { publishedShifts } from '../../db/schema/rota.js';
 import { defineStatement } from '../../db/statements.js';
@@ -42,13 +42,7 @@ const selectBranchShifts = defineStatement('select_swap_branch_shifts', (db) =>
 const selectOpenShifts = defineStatement('select_swap_open_shifts', (db) =>
   buildShiftQuery(
     db,
-    and(
-      isNull(membershipId),
-      // Implied by `start`, but lets the index on member and date skip past open shifts.
-      gte(date, sql.placeholder('fromDate')),
-      gt(start, sql.placeholder('currentTime')),
-      or(isAtBranchesInRange, isOffered),
-    ),
+    and(isNull(membershipId), gt(start, sql.placeholder('currentTime')), or(isAtBranchesInRange, isOffered)),
   ).limit(MAX_OPEN_SHIFT_COUNT),
 );
 

@@ -1,8 +1,8 @@
 import { and, eq, not, sql } from 'drizzle-orm';
+import { defineBatchStatement } from '../../db/jsonStatements.js';
 import { amendments } from '../../db/schema/amendments.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
-import { defineStatement } from '../../db/statements.js';
 import { formatDate, formatHours, formatTimeRange, getFirstName } from '../../lib/formatting.js';
 import { hasPermission } from '../../lib/permissions.js';
 import { canApproveEntry } from './entryAccess.js';
@@ -17,7 +17,7 @@ const isDecidable = (table) =>
     and ${table.membershipId} is distinct from ${sql.placeholder('excludedMembershipId')}`;
 
 // The status conditions are literals, so that a prepared statement can use the partial indexes.
-const selectFlaggedEntries = defineStatement('select_flagged_entry_actions', (db) => {
+function buildFlaggedEntryQuery(db) {
   const { id, membershipId, branchId, date, status, workedMinutes, flags, flagged, flagReason, distanceM } =
     timeEntries;
   return db
@@ -40,9 +40,9 @@ const selectFlaggedEntries = defineStatement('select_flagged_entry_actions', (db
     )
     .orderBy(timeEntries.clockIn)
     .limit(MAX_ACTIONS_PER_KIND);
-});
+}
 
-const selectPendingAmendments = defineStatement('select_amendment_actions', (db) => {
+function buildPendingAmendmentQuery(db) {
   const { id, timeEntryId, date, proposedIn, proposedOut } = amendments;
   return db
     .select({
@@ -58,7 +58,12 @@ const selectPendingAmendments = defineStatement('select_amendment_actions', (db)
     .where(and(sql`${amendments.status} = 'pending'`, isDecidable(amendments)))
     .orderBy(date, amendments.createdAt)
     .limit(MAX_ACTIONS_PER_KIND);
-});
+}
+
+const selectTimeActions = defineBatchStatement('select_time_actions', (db) => ({
+  flaggedEntries: buildFlaggedEntryQuery(db),
+  pendingAmendments: buildPendingAmendmentQuery(db),
+}));
 
 function describeFlaggedEntry(actor, entry) {
   const { id, date, memberName, workedMinutes, flags, flagReason } = entry;
@@ -100,8 +105,7 @@ function describePendingAmendment(actor, { id, timeEntryId, date, memberName, ..
 export async function listTimeActions(context, actor, branchIds) {
   if (!hasPermission(actor, 'time.approve')) return [];
   const values = { branchIds, excludedMembershipId: actor.isOwner ? null : actor.membershipId };
-  const flaggedEntries = await selectFlaggedEntries(context, values);
-  const pendingAmendments = await selectPendingAmendments(context, values);
+  const { flaggedEntries, pendingAmendments } = await selectTimeActions(context, values);
   return [
     ...flaggedEntries.map((entry) => describeFlaggedEntry(actor, entry)),
     ...pendingAmendments.map((amendment) => describePendingAmendment(actor, amendment)),
