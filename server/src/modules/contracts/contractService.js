@@ -74,7 +74,7 @@ function changeVersions(context, actor, membershipId, buildQuery) {
     if (!hasPermission(actor, 'reports.view') && hasRateChange(oldVersions, newVersions))
       throw createRateChangeError();
 
-    await recountUndecidedLeave(tx, actor.organisation, member.id);
+    await recountUndecidedLeave(tx, actor.organisation, [member.id]);
     broadcastToManagers(tx, actor.orgId, ['members'], [member.id]);
     return describeHistory(tx, actor, member, newVersions);
   });

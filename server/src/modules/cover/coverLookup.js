@@ -1,4 +1,4 @@
-import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, isNull, sql } from 'drizzle-orm';
 import { defineBatchStatement } from '../../db/jsonStatements.js';
 import { coverRules } from '../../db/schema/cover.js';
 import { memberships } from '../../db/schema/memberships.js';

@@ -1,13 +1,16 @@
 // Writes that keep a request, its charges and the rota consistent. The caller holds the membership lock.
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { buildBulkInsert } from '../../db/bulkInsert.js';
 import { leaveCharges, leaveRequests } from '../../db/schema/leave.js';
+import { defineStatement } from '../../db/statements.js';
 import { addDays } from '../../lib/dates.js';
 import { notifyRotaEditors } from '../absences/absenceNotifications.js';
 import { isShiftDuringAbsence } from '../absences/absenceRules.js';
+import { loadContractVersions } from '../contracts/contractLookup.js';
 import { broadcastToManagers, broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { requireUnlockedDates } from '../payroll/periodLocks.js';
 import { openMemberShifts } from '../shifts/openMemberShifts.js';
-import { clipCharges, sumCharges } from './leaveDays.js';
+import { calculateCharges, clipCharges, sumCharges } from './leaveDays.js';
 import { listStoredCharges } from './leaveLookup.js';
 import { getCurrentRange } from './leaveRules.js';
 import { UNDECIDED_STATUSES } from './leaveStatuses.js';
@@ -21,25 +24,40 @@ const NO_PROPOSAL = {
   proposedDays: null,
 };
 
-async function insertCharges(tx, leaveRequestId, charges) {
-  const rows = charges
-    .filter(({ chargedDays }) => chargedDays > 0)
-    .map(({ date, chargedDays }) => ({ leaveRequestId, date, chargedDays }));
-  if (rows.length > 0) await tx.db.insert(leaveCharges).values(rows);
+const insertRequestRows = defineStatement('insert_leave_requests', (db) =>
+  buildBulkInsert(db, leaveRequests, sql.placeholder('rowsJson')).returning(),
+);
+
+const insertChargeRows = defineStatement('insert_leave_charges', (db) =>
+  buildBulkInsert(db, leaveCharges, sql.placeholder('rowsJson')),
+);
+
+/** @param {{ id: string, charges: object[] }[]} requests */
+function insertCharges(tx, requests) {
+  const rows = requests.flatMap(({ id, charges }) =>
+    charges
+      .filter(({ chargedDays }) => chargedDays > 0)
+      .map(({ date, chargedDays }) => ({ leaveRequestId: id, date, chargedDays })),
+  );
+  return insertChargeRows(tx, { rowsJson: JSON.stringify(rows) });
+}
+
+async function replaceCharges(tx, requests) {
+  const requestIds = requests.map(({ id }) => id);
+  await tx.db.delete(leaveCharges).where(inArray(leaveCharges.leaveRequestId, requestIds));
+  await insertCharges(tx, requests);
 }
 
 export async function insertLeaveRequest(tx, member, values, charges) {
-  const [request] = await tx.db
-    .insert(leaveRequests)
-    .values({
-      ...values,
-      orgId: member.orgId,
-      membershipId: member.id,
-      days: sumCharges(charges),
-      createdAt: tx.getCurrentTime(),
-    })
-    .returning();
-  await insertCharges(tx, request.id, charges);
+  const row = {
+    ...values,
+    orgId: member.orgId,
+    membershipId: member.id,
+    days: sumCharges(charges),
+    createdAt: tx.getCurrentTime(),
+  };
+  const [request] = await insertRequestRows(tx, { rowsJson: JSON.stringify([row]) });
+  await insertCharges(tx, [{ id: request.id, charges }]);
   broadcastToManagers(tx, request.orgId, ['absences'], [request.membershipId]);
   return request;
 }
@@ -47,10 +65,7 @@ export async function insertLeaveRequest(tx, member, values, charges) {
 /** With `charges`, also replaces the stored charges. */
 export async function updateLeaveRequest(tx, { id }, values, charges) {
   const [request] = await tx.db.update(leaveRequests).set(values).where(eq(leaveRequests.id, id)).returning();
-  if (charges) {
-    await tx.db.delete(leaveCharges).where(eq(leaveCharges.leaveRequestId, id));
-    await insertCharges(tx, id, charges);
-  }
+  if (charges) await replaceCharges(tx, [{ id, charges }]);
   broadcastToManagers(tx, request.orgId, ['absences'], [request.membershipId]);
   return request;
 }
@@ -110,16 +125,29 @@ export async function reduceApprovedLeave(tx, actor, member, request, keptRanges
 }
 
 /** Call after a contract changes. Approved leave keeps the charges stored on approval. */
-export async function recountUndecidedLeave(tx, organisation, membershipId) {
+export async function recountUndecidedLeave(tx, organisation, membershipIds) {
   const requests = await tx.db
     .select()
     .from(leaveRequests)
     .where(
-      and(eq(leaveRequests.membershipId, membershipId), inArray(leaveRequests.status, UNDECIDED_STATUSES)),
+      and(
+        inArray(leaveRequests.membershipId, membershipIds),
+        inArray(leaveRequests.status, UNDECIDED_STATUSES),
+      ),
     );
-  for (const request of requests) {
-    const charges = await countRange(tx, organisation, membershipId, getCurrentRange(request));
+  if (requests.length === 0) return;
+
+  const versionsByMember = await loadContractVersions(tx, membershipIds);
+  const recountedRequests = requests.map((request) => {
+    const versions = versionsByMember.get(request.membershipId);
+    const charges = calculateCharges(getCurrentRange(request), versions, organisation.holidayRegion);
     const daysField = request.status === 'proposed' ? 'proposedDays' : 'days';
-    await updateLeaveRequest(tx, request, { [daysField]: sumCharges(charges) }, charges);
-  }
+    return { ...request, [daysField]: sumCharges(charges), charges };
+  });
+  await buildBulkInsert(tx.db, leaveRequests, JSON.stringify(recountedRequests)).onConflictDoUpdate({
+    target: leaveRequests.id,
+    set: { days: sql`excluded.days`, proposedDays: sql`excluded.proposed_days` },
+  });
+  await replaceCharges(tx, recountedRequests);
+  broadcastToManagers(tx, organisation.id, ['absences'], membershipIds);
 }

@@ -12,5 +12,5 @@ export async function recountOrganisationLeave(tx, organisation) {
     .where(and(eq(leaveRequests.orgId, organisation.id), inArray(leaveRequests.status, UNDECIDED_STATUSES)));
   const membershipIds = rows.map(({ membershipId }) => membershipId);
   await lockMemberships(tx, membershipIds);
-  for (const membershipId of membershipIds) await recountUndecidedLeave(tx, organisation, membershipId);
+  await recountUndecidedLeave(tx, organisation, membershipIds);
 }
