@@ -659,6 +659,7 @@ CREATE INDEX "leave_adjustments_by_member" ON "leave_adjustments" USING btree ("
 CREATE INDEX "leave_requests_by_member" ON "leave_requests" USING btree ("membership_id","end_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_pending" ON "leave_requests" USING btree ("org_id","start_date") WHERE status = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_unique_payroll_number" ON "memberships" USING btree ("org_id",lower(payroll_number));--> statement-breakpoint
+CREATE INDEX "memberships_by_role" ON "memberships" USING btree ("role_id");--> statement-breakpoint
 CREATE INDEX "memberships_by_organisation" ON "memberships" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "devices_by_auth_session" ON "devices" USING btree ("auth_session_id");--> statement-breakpoint
 CREATE INDEX "devices_by_member" ON "devices" USING btree ("membership_id");--> statement-breakpoint
@@ -676,6 +677,7 @@ CREATE INDEX "period_locks_by_organisation" ON "period_locks" USING btree ("org_
 CREATE INDEX "published_shifts_by_week" ON "published_shifts" USING btree ("rota_week_id");--> statement-breakpoint
 CREATE INDEX "published_shifts_by_branch" ON "published_shifts" USING btree ("branch_id","date");--> statement-breakpoint
 CREATE INDEX "published_shifts_by_member" ON "published_shifts" USING btree ("membership_id","date");--> statement-breakpoint
+CREATE INDEX "published_shifts_open" ON "published_shifts" USING btree ("start") WHERE membership_id is null;--> statement-breakpoint
 CREATE INDEX "shifts_by_week" ON "shifts" USING btree ("rota_week_id");--> statement-breakpoint
 CREATE INDEX "shifts_by_branch" ON "shifts" USING btree ("branch_id","date");--> statement-breakpoint
 CREATE INDEX "shifts_by_member" ON "shifts" USING btree ("membership_id","date");--> statement-breakpoint

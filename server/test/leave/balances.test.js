@@ -62,7 +62,7 @@ describe('GET /members/:id/leave-balance', () => {
     await createLeaveRequest(team, { startDate: '2027-02-08', endDate: '2027-02-14', status: 'pending' });
     await createContract(team, team.staff, { workingWeekdays: [6, 7] });
 
-    await recountUndecidedLeave(server.context, team.organisation, team.staff.id);
+    await recountUndecidedLeave(server.context, team.organisation, [team.staff.id]);
 
     expect(await getBalance(team.staff)).toMatchObject({ approvedDays: 5, pendingDays: 2 });
   });
