@@ -35,7 +35,7 @@ test('payroll screens', async ({ demo, openDevice }) => {
   await pressButton(page, 'Lock');
   await saveScreenshot(page, 'payroll-lock');
   await pressButton(page, 'Cancel');
-  await pressButton(page, /^Priya.* worked/);
+  await pressButton(page, /^Priya.* total/);
   await saveScreenshot(page, 'payroll-member');
   await pressButton(page, 'Back');
   await pressButton(page, 'Previous pay period');

@@ -62,7 +62,7 @@ function PayrollHeader({ summary, checksQuery }) {
       )}
       {!period.hasEnded && (
         <Banner
-          message={`This period ends on ${formatDate(period.endDate)}.`}
+          message={`Runs until ${formatDate(period.endDate)}.`}
           actionLabel="Last period"
           onActionPress={() => navigation.setParams({ date: addDays(period.startDate, -1) })}
         />

@@ -9,7 +9,7 @@ export const formatExpenses = (expenses) =>
 /** Hours on the first line, and any absence and expenses on the second. */
 export function describeMember(member) {
   const { workedMinutes, expenses } = member;
-  const hoursText = joinDetails(`${formatHoursMinutes(workedMinutes)} worked`, describeOvertime(member));
+  const hoursText = joinDetails(`${formatHoursMinutes(workedMinutes)} total`, describeOvertime(member));
   const itemsText = joinDetails(
     describeAbsence(member),
     expenses.length > 0 && `${formatExpenses(expenses)} expenses`,
