@@ -39,6 +39,10 @@ import { registerTimesheetRoutes } from './modules/timesheets/timesheetRoutes.js
 /** All modules share one router and spell full paths, which the OpenAPI document is built from. */
 export function createRouter(context) {
   const router = Router();
+  // Express tries routes in order, so the most frequent come first.
+  registerMyWeekRoutes(router, context);
+  registerRotaRoutes(router, context);
+
   registerAbsenceRoutes(router, context);
   registerAccountRoutes(router, context);
   registerActionRoutes(router, context);
@@ -58,7 +62,6 @@ export function createRouter(context) {
   registerJoinCodeRoutes(router, context);
   registerLeaveRoutes(router, context);
   registerMemberRoutes(router, context);
-  registerMyWeekRoutes(router, context);
   registerNotificationRoutes(router, context);
   registerOrganisationRoutes(router, context);
   registerPasswordResetRoutes(router, context);
@@ -68,7 +71,6 @@ export function createRouter(context) {
   registerProfileRoutes(router, context);
   registerReportRoutes(router, context);
   registerRoleRoutes(router, context);
-  registerRotaRoutes(router, context);
   registerShiftRoutes(router, context);
   registerSicknessRoutes(router, context);
   registerSwapRoutes(router, context);

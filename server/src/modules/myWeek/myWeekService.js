@@ -11,7 +11,7 @@ import { getLeaveYear } from '../leave/leaveYears.js';
 import { describeShift } from '../shifts/shiftResponses.js';
 import { buildDueTaskQuery, describeDueTask } from '../tasks/taskLookup.js';
 import { findSetupProgress } from './setupProgress.js';
-import { buildMemberShiftQuery, findShiftDetail } from './shiftDetailLookup.js';
+import { buildMemberShiftQuery, findShiftDetail, readColleagues } from './shiftDetailLookup.js';
 
 // Later weeks are included so that a phone that stays offline still knows the next shift.
 const WEEK_COUNT = 6;
@@ -24,7 +24,7 @@ const selectMyWeek = defineBatchStatement('select_my_week', (db) => ({
   latestUnread: buildLatestUnreadQuery(db),
 }));
 
-const listColleagueIds = (shift) => shift.colleagues?.map(({ membershipId }) => membershipId) ?? [];
+const listColleagueIds = (shift) => readColleagues(shift).map(({ membershipId }) => membershipId);
 
 function describeColleagues(colleagues, absences) {
   return colleagues
@@ -34,7 +34,7 @@ function describeColleagues(colleagues, absences) {
 
 function describeShiftDetail(shift, absences) {
   const { branchId, branchName, previousTimes } = shift;
-  const colleagues = shift.colleagues && describeColleagues(shift.colleagues, absences);
+  const colleagues = shift.colleagues && describeColleagues(readColleagues(shift), absences);
   return { branchId, branchName, previousTimes, colleagues, ...describeShift(shift) };
 }
 

@@ -6,9 +6,8 @@ import { defineStatement } from '../../db/statements.js';
 
 // The other assigned shifts at the branch that overlap this one. The date range selects the index entries.
 const overlappingColleagues = sql`(
-  select coalesce(json_agg(json_build_object(
-    'shiftId', other.id, 'membershipId', colleague.id, 'name', colleague.name, 'label', other.label,
-    'date', other.date, 'startTime', other.start_time, 'endTime', other.end_time
+  select coalesce(json_agg(json_build_array(
+    other.id, colleague.id, colleague.name, other.label, other.date, other.start_time, other.end_time
   ) order by other.start, colleague.name), '[]')
   from published_shifts other
   join memberships colleague on colleague.id = other.membership_id and colleague.org_id = ${publishedShifts.orgId}
@@ -16,6 +15,19 @@ const overlappingColleagues = sql`(
     and other.date between ${publishedShifts.date} - 1 and ${publishedShifts.date} + 1
     and other.start < ${publishedShifts.end} and other."end" > ${publishedShifts.start}
     and other.id <> ${publishedShifts.id})`;
+
+/** Names the values of a row's `colleagues`, which arrive as arrays because those parse faster than objects. */
+export function readColleagues({ colleagues }) {
+  return (colleagues ?? []).map(([shiftId, membershipId, name, label, date, startTime, endTime]) => ({
+    shiftId,
+    membershipId,
+    name,
+    label,
+    date,
+    startTime,
+    endTime,
+  }));
+}
 
 const workedMinutes = sql`(
   select sum(worked_minutes)::int from time_entries

@@ -54,10 +54,21 @@ function describeMembers(actor, dates, week) {
   });
 }
 
+/** `toISOString` is slow, and most shifts of a week share their instants with others. */
+function createInstantFormatter() {
+  const textsByEpochMs = new Map();
+  return function formatInstant(instant) {
+    const epochMs = instant.getTime();
+    if (!textsByEpochMs.has(epochMs)) textsByEpochMs.set(epochMs, instant.toISOString());
+    return textsByEpochMs.get(epochMs);
+  };
+}
+
 export function buildRotaWeekView(actor, week) {
   const { rotaWeek, branch, weekStart, canEdit, shifts, changes, members, absences } = week;
   const dates = listDates(weekStart, addDays(weekStart, 6));
   const draftShiftIds = new Set(changes.map(({ after }) => after?.id));
+  const formatInstant = createInstantFormatter();
 
   return {
     id: rotaWeek?.id ?? null,
@@ -73,8 +84,10 @@ export function buildRotaWeekView(actor, week) {
       version: shift.version ?? null,
       canReassign: canEdit && !shift.hasTimeEntry,
       isAssigneeAway: isAssigneeAway(shift, absences),
-      // Last, because V8 in Node 20 is many times slower to add properties after a leading spread.
+      // Not first, because V8 in Node 20 is many times slower to add properties after a leading spread.
       ...describeShift(shift),
+      start: formatInstant(shift.start),
+      end: formatInstant(shift.end),
     })),
     draft: { changeCount: changes.length, notifiedCount: listRecipients(changes, members).length },
   };

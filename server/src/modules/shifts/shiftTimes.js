@@ -16,7 +16,8 @@ export function resolveShiftInstants(shift, timezone) {
 }
 
 /** Elapsed time less the break, so a clock change alters the length of a night shift. */
-export const calculateShiftMinutes = ({ start, end, breakMin }) => countMinutesBetween(start, end) - breakMin;
+export const calculateShiftMinutes = ({ start, end, breakMin }) =>
+  countMinutesBetween(start.valueOf(), end.valueOf()) - breakMin;
 
 /** Touching ranges do not overlap. */
 export const doRangesOverlap = (first, second) => first.start < second.end && second.start < first.end;
