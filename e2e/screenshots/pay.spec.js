@@ -5,7 +5,7 @@ import { createTimeEntry } from '../../server/test/factories/timeEntries.js';
 import { getControl, pressButton } from '../support/interactions.js';
 import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 
-async function scrollDown(page, distance = 3000) {
+async function scrollPage(page, distance = 3000) {
   await page.mouse.move(180, 560);
   await page.mouse.wheel(0, distance);
 }
@@ -18,7 +18,7 @@ test('timesheet screens', async ({ demo, openDevice }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, /^Tom/);
   await saveScreenshot(page, 'timesheets-member');
-  await scrollDown(page);
+  await scrollPage(page);
   await saveScreenshot(page, 'timesheets-member-end');
 
   await saveScreenshot(await openDevice(demo.members.priya, '/timesheet'), 'timesheets-own');
@@ -46,7 +46,7 @@ test('payroll screens', async ({ demo, openDevice }) => {
   await page.goto('/pay-rules');
   await saveScreenshot(page, 'pay-rules');
   await getControl(page, 'radio', '2 weeks').click();
-  await scrollDown(page);
+  await scrollPage(page);
   await saveScreenshot(page, 'pay-rules-fortnightly');
 });
 
@@ -56,7 +56,7 @@ test('report screens', async ({ demo, openDevice }) => {
     await getControl(page, 'tab', tabName).click();
     await saveScreenshot(page, `reports-${tabName.toLowerCase()}`);
   }
-  await scrollDown(page, 330);
+  await scrollPage(page, 330);
   await saveScreenshot(page, 'reports-hours-breakdown');
   await pressButton(page, 'Last 5 weeks, change');
   await saveScreenshot(page, 'reports-ranges');

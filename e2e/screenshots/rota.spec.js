@@ -3,14 +3,14 @@ import { createPublishedShift } from '../../server/test/factories/shifts.js';
 import { createContract, createMember, createTeam } from '../../server/test/factories/teams.js';
 import { addDays } from '../../server/src/lib/dates.js';
 import { getText, pressButton, selectOption } from '../support/interactions.js';
-import { dragOver, getGridControl, startDrag } from '../support/rotaGrid.js';
+import { dragOverTarget, getGridControl, startDrag } from '../support/rotaGrid.js';
 import { saveScreenshot, test } from '../support/screenshotFixtures.js';
 
 test('rota grid and publish review', async ({ demo, openDevice }) => {
   const page = await openDevice(demo.members.grace, '/rota');
   await saveScreenshot(page, 'rota-grid');
   await startDrag(page, getGridControl(page, 'Amara.*, Thursday 14 January, 12:00'));
-  await dragOver(page, getGridControl(page, 'Amara.*, Wednesday 13 January'));
+  await dragOverTarget(page, getGridControl(page, 'Amara.*, Wednesday 13 January'));
   await saveScreenshot(page, 'rota-drag');
   await page.mouse.up();
   await getText(page, 'Undo').waitFor();

@@ -6,7 +6,7 @@ const MOVE_STEP_COUNT = 8;
 export const getGridControl = (page, labelPattern) =>
   getControl(page, 'button', new RegExp(`^${labelPattern}`));
 
-export async function dragOver(page, locator) {
+export async function dragOverTarget(page, locator) {
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: MOVE_STEP_COUNT });
 }

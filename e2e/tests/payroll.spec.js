@@ -9,7 +9,7 @@ import { expect, test } from '../support/fixtures.js';
 import { getText, pressButton } from '../support/interactions.js';
 
 test(
-  'an owner resolves a flag, locks the period and exports its CSV',
+  'exports the CSV after a flag is resolved and the period is locked',
   { tag: '@payroll' },
   async ({ team, openDevice }) => {
     await createContract(team, team.staff, { hourlyRate: 12.75, hoursPerWeek: 20 });

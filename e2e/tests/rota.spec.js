@@ -10,7 +10,7 @@ import {
   pressButton,
   selectOption,
 } from '../support/interactions.js';
-import { dragOver, getGridControl, startDrag } from '../support/rotaGrid.js';
+import { dragOverTarget, getGridControl, startDrag } from '../support/rotaGrid.js';
 
 const DANGER_COLOR = 'rgb(190, 18, 60)';
 const WARNING_FILL_COLOR = 'rgb(254, 240, 192)';
@@ -68,7 +68,7 @@ test('shows a dragged shift to staff only after republishing', async ({ team, op
   const page = await openDevice(team.manager);
 
   await startDrag(page, getGridControl(page, 'Tom Hale, Wednesday 13 January, 09:00'));
-  await dragOver(page, getGridControl(page, 'Olivia Grant, Friday 15 January'));
+  await dragOverTarget(page, getGridControl(page, 'Olivia Grant, Friday 15 January'));
   await page.mouse.up();
   await expect(getControl(page, 'button', 'Friday 15 January, cover 1')).toBeVisible();
   await staffPage.reload();
@@ -89,7 +89,7 @@ test('scrolls through 50 staff while a shift is held at the edge', async ({ team
 
   await page.mouse.move(grid.width / 2, grid.y + grid.height, { steps: 4 });
   await expect(lastRowCell).toBeInViewport({ ratio: 1 });
-  await dragOver(page, lastRowCell);
+  await dragOverTarget(page, lastRowCell);
   await page.mouse.up();
 
   await expect(page.getByText('Moved to Tom, Wed 13 Jan.').first()).toBeVisible();

@@ -6,6 +6,8 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 dayjs.extend(isoWeek);
 
+export const MINUTE_MS = 60_000;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Formats `date` with a dayjs `template`. */

@@ -41,7 +41,7 @@ export const MANAGER_TAB_ROUTES = [
     title: 'Actions',
     icon: Inbox,
     component: ActionCentreScreen,
-    anyPermission: ['rota.edit', 'leave.approve', 'time.approve', 'expense.approve'],
+    anyPermission: ['rota.edit', 'leave.approve', 'time.approve', 'expense.approve', 'staff.view'],
   },
   {
     name: 'Team',

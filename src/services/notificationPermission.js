@@ -16,7 +16,7 @@ async function createAndroidChannels() {
   });
 }
 
-async function promptIfUndetermined() {
+async function requestUndeterminedPermission() {
   // Android 13 shows the permission prompt only once a channel exists.
   if (Platform.OS === 'android') await createAndroidChannels();
   const permission = await Notifications.getPermissionsAsync();
@@ -28,7 +28,7 @@ let pendingRequest = null;
 
 /** Resolves to whether notifications are allowed. Concurrent callers share one system prompt. */
 export function requestNotificationPermission() {
-  pendingRequest ??= promptIfUndetermined().finally(() => {
+  pendingRequest ??= requestUndeterminedPermission().finally(() => {
     pendingRequest = null;
   });
   return pendingRequest;

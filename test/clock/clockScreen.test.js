@@ -116,7 +116,7 @@ describe('location check', () => {
     branches: [buildBranch({ lat: position.lat, lng: position.lng, requireLocation: true })],
   });
 
-  async function clockInWith(getCurrentPosition) {
+  async function clockInWithPosition(getCurrentPosition) {
     const services = await renderApp({
       profile,
       path: '/clock',
@@ -135,7 +135,7 @@ describe('location check', () => {
   });
 
   it('stores the tap before the position arrives, and sends the time of the tap', async () => {
-    await clockInWith(() => new Promise((resolve) => setTimeout(resolve, 8000, position)));
+    await clockInWithPosition(() => new Promise((resolve) => setTimeout(resolve, 8000, position)));
     expect(screen.getByText('On shift')).toBeVisible();
     expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining('clockEvent'));
 
@@ -148,7 +148,7 @@ describe('location check', () => {
   });
 
   it('offers the settings link and sends the reason when permission is denied', async () => {
-    const { openSettings } = await clockInWith(async () => ({ status: 'denied' }));
+    const { openSettings } = await clockInWithPosition(async () => ({ status: 'denied' }));
     await pressButton('Settings');
     await fillField('Reason', 'New phone');
 
@@ -162,7 +162,7 @@ describe('location check', () => {
     ['Close', 1],
     ["Don't clock in", 0],
   ])('after "%s" on the reason sheet sends %i events', async (buttonName, expectedCount) => {
-    await clockInWith(async () => ({ status: 'unavailable' }));
+    await clockInWithPosition(async () => ({ status: 'unavailable' }));
 
     await pressClockButton(buttonName);
 

@@ -3,10 +3,9 @@ import { createFakeClockApi } from '../clock/fakeClockApi';
 import { buildMyWeek, buildOwnShift } from '../factories/myWeek';
 import { buildOwnerProfile } from '../factories/profiles';
 import { buildTimeEntry } from '../factories/timeEntries';
-import { advanceTime, pressButton, setOnline } from '../support/interactions';
+import { advanceTime, pressButton, setOnline, waitForCachePersistence } from '../support/interactions';
 import { apiMock, renderApp } from '../support/renderApp';
 
-const PERSIST_DELAY_MS = 2500;
 const colleague = { shiftId: 'shift-2', name: 'Tom Hale', label: '', startTime: '09:00', endTime: '17:00' };
 
 async function renderMyWeek(overrides, profile) {
@@ -104,7 +103,7 @@ describe('My Week with an open time entry', () => {
 describe('My Week after a cold start', () => {
   beforeEach(async () => {
     await renderMyWeek({ shifts: [buildOwnShift({ colleagues: [colleague] })] });
-    await advanceTime(PERSIST_DELAY_MS);
+    await waitForCachePersistence();
     screen.unmount();
     apiMock.reset();
   });

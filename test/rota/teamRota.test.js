@@ -1,17 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { buildRotaShift, buildRotaWeek } from '../factories/rotaWeeks';
-import { advanceTime, pressButton, setOnline } from '../support/interactions';
+import { pressButton, setOnline, waitForCachePersistence } from '../support/interactions';
 import { apiMock, renderApp } from '../support/renderApp';
 import { mockRotaWeek } from '../support/rotaApi';
-
-const PERSIST_DELAY_MS = 2500;
 
 const buildPublishedShift = (overrides) =>
   buildRotaShift({ version: null, canReassign: false, ...overrides });
 
 async function listStoredWeekStarts() {
-  await advanceTime(PERSIST_DELAY_MS);
+  await waitForCachePersistence();
   const { queries } = JSON.parse(await AsyncStorage.getItem('rotaloom.queryCache')).clientState;
   return queries.filter(({ queryKey }) => queryKey[0] === 'rota').map(({ state }) => state.data.weekStart);
 }
@@ -58,7 +56,7 @@ it('stores this week and the next, but no other viewed week', async () => {
 });
 
 it('evicts a stored week once it has passed', async () => {
-  await advanceTime(PERSIST_DELAY_MS);
+  await waitForCachePersistence();
   screen.unmount();
   jest.setSystemTime(new Date('2027-01-19T09:00:00Z'));
 

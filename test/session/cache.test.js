@@ -2,19 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile, TOKENS } from '../factories/profiles';
 import { getFakeSocket } from '../fakes/socket';
-import { advanceTime, pressButton, setOnline } from '../support/interactions';
+import { pressButton, setOnline, waitForCachePersistence } from '../support/interactions';
 import { apiMock, listRequestBodies, renderApp } from '../support/renderApp';
 
-const PERSIST_DELAY_MS = 2500;
-
 async function readStoredText() {
-  await advanceTime(PERSIST_DELAY_MS);
+  await waitForCachePersistence();
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 beforeEach(async () => {
   await renderApp({ path: '/more' });
-  await advanceTime(PERSIST_DELAY_MS);
+  await waitForCachePersistence();
 });
 
 it('opens from the persisted profile after an offline cold start', async () => {

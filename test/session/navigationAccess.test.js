@@ -13,7 +13,7 @@ it.each([
   ['leave.approve', ['Actions', 'Team leave']],
   ['time.approve', ['Actions', 'Team', 'Team timesheets']],
   ['expense.approve', ['Actions']],
-  ['staff.view', ['Team', 'Sickness']],
+  ['staff.view', ['Actions', 'Team', 'Sickness']],
   ['reports.view', ['Payroll', 'Reports']],
   [
     'org.admin',

@@ -31,3 +31,6 @@ export async function selectOption(label, optionLabel) {
 export const setOnline = (isOnline) => act(async () => onlineManager.setOnline(isOnline));
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+// The query cache is written to storage at most once a second.
+export const waitForCachePersistence = () => advanceTime(2500);

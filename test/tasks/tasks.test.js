@@ -1,9 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { getFakeSocket } from '../fakes/socket';
-import { advanceTime, fillField, pressButton, pressControl, setOnline } from '../support/interactions';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  pressControl,
+  setOnline,
+  waitForCachePersistence,
+} from '../support/interactions';
 import { apiMock, listRequestBodies, renderApp } from '../support/renderApp';
-
-const PERSIST_DELAY_MS = 2500;
 
 function buildTask({ deadlineDate = '2027-01-13', ...overrides } = {}) {
   return {
@@ -66,7 +71,7 @@ describe('task list', () => {
 
   it("shows a task's checklist after an offline cold start", async () => {
     await renderApp({ path: '/tasks' });
-    await advanceTime(PERSIST_DELAY_MS);
+    await waitForCachePersistence();
     screen.unmount();
     await setOnline(false);
 

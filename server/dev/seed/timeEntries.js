@@ -18,13 +18,13 @@ const pickOffset = (offsets, index) => offsets[index % offsets.length];
 
 /** Returns the times that `shift` has produced by `currentTime`. */
 function buildClockedTimes(shift, index, currentTime) {
-  const keepIfPast = (instant) => (instant <= currentTime ? instant : null);
+  const getPastInstant = (instant) => (instant <= currentTime ? instant : null);
   const breakStart = addMinutes(shift.start, pickOffset(BREAK_START_OFFSETS, index));
-  const breakEnd = keepIfPast(addMinutes(breakStart, shift.breakMin));
+  const breakEnd = getPastInstant(addMinutes(breakStart, shift.breakMin));
   const hasBreak = shift.breakMin > 0 && breakStart <= currentTime;
   return {
     clockIn: addMinutes(shift.start, pickOffset(CLOCK_IN_OFFSETS, index)),
-    clockOut: keepIfPast(addMinutes(shift.end, pickOffset(CLOCK_OUT_OFFSETS, index))),
+    clockOut: getPastInstant(addMinutes(shift.end, pickOffset(CLOCK_OUT_OFFSETS, index))),
     breaks: hasBreak ? [{ start: breakStart.toISOString(), end: breakEnd?.toISOString() ?? null }] : [],
   };
 }

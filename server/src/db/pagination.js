@@ -2,7 +2,7 @@ import { desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema, instantInputSchema } from '../lib/schemas.js';
 
-const PAGE_SIZE = 100;
+export const PAGE_SIZE = 100;
 
 /** The `cursor` query parameter: `<createdAt>_<id>` of the previous page's last row. */
 export const cursorSchema = z

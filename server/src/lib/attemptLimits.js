@@ -31,7 +31,7 @@ async function countAttempt({ limiter, key, maxFailures }) {
 
 /**
  * Runs `attempt` unless the account or address has failed `action` too often. A rejection counts as a
- * failure. Each attempt is counted first and refunded on success, so concurrent guesses cannot pass the limit.
+ * failure. Each attempt is counted first and decremented on success, so concurrent guesses cannot pass the limit.
  * Call it outside a transaction.
  */
 export async function limitFailedAttempts(context, { action, account, address }, attempt) {

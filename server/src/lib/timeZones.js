@@ -1,6 +1,6 @@
 // The only conversions between instants (`Date`) and an organisation's local date and `HH:mm` time.
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 const offsetFormatsByTimezone = new Map();
@@ -37,6 +37,9 @@ export function toLocalDateTime(instant, timezone) {
 }
 
 export const toLocalDate = (instant, timezone) => toLocalDateTime(instant, timezone).date;
+
+export const getToday = (context, organisation) =>
+  toLocalDate(context.getCurrentTime(), organisation.timezone);
 
 /** A repeated local time resolves to its first occurrence; a skipped one moves forward. */
 export function toInstant(date, time, timezone) {

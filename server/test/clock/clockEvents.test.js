@@ -154,11 +154,11 @@ describe('shift matching', () => {
 describe('location check', () => {
   const BRANCH_POSITION = { lat: 53.9591, lng: -1.0815 };
   const DISTANT_POSITION = { status: 'located', lat: 53.963592, lng: -1.0815 };
-  const clockInFrom = (position) =>
+  const clockInFromPosition = (position) =>
     sendTap('clock-in', '09:00:00', { position, reason: 'Collecting a delivery' });
 
   it('stores no position when the branch has no check', async () => {
-    await clockInFrom(DISTANT_POSITION);
+    await clockInFromPosition(DISTANT_POSITION);
 
     expect(await listStaffEntries(team)).toMatchObject([{ inLat: null, distanceM: null, flagged: false }]);
   });
@@ -174,11 +174,11 @@ describe('location check', () => {
       [{ status: 'denied' }, ['locationDenied']],
       [undefined, ['locationUnavailable']],
     ])('gives position %j the flags %j', async (position, expectedCodes) => {
-      expect(listFlagCodes(await clockInFrom(position))).toEqual(expectedCodes);
+      expect(listFlagCodes(await clockInFromPosition(position))).toEqual(expectedCodes);
     });
 
     it('shows a manager the distance and reason but no coordinates', async () => {
-      await clockInFrom(DISTANT_POSITION);
+      await clockInFromPosition(DISTANT_POSITION);
 
       const response = await team.manager.client.get(`/time-entries/${entryId}`);
 

@@ -127,7 +127,7 @@ describe('decision', () => {
   it.each([
     ['manager', 403],
     ['owner', 200],
-  ])("answers the %s's approval of their own expense with %i", async (memberKey, expectedStatus) => {
+  ])("for the %s's approval of their own expense returns %i", async (memberKey, expectedStatus) => {
     const expense = await createExpense(team, { membershipId: team[memberKey].id });
 
     const response = await team[memberKey].client.post(`/expenses/${expense.id}/approve`);

@@ -122,7 +122,7 @@ describe('POST /auth/reset-password', () => {
     expect((await resetPassword(resetCode)).status).toBe(404);
   });
 
-  it('returns 429 for the right code after 10 wrong codes', async () => {
+  it('returns 429 for a valid code after 10 invalid codes', async () => {
     await Promise.all(Array.from({ length: 10 }, () => resetPassword({ ...resetCode, code: '00000000' })));
 
     expect((await resetPassword(resetCode)).status).toBe(429);

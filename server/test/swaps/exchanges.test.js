@@ -206,7 +206,7 @@ describe('manager approval', () => {
   it.each([
     ['manager', 403],
     ['owner', 200],
-  ])('answers a participating %s with %i', async (role, expectedStatus) => {
+  ])('for a participating %s returns %i', async (role, expectedStatus) => {
     const { swap, colleague } = await createSwapAwaitingManager(team, { role });
 
     expect((await postAction(colleague, swap, 'approve')).status).toBe(expectedStatus);

@@ -58,7 +58,7 @@ describe('POST /time-entries', () => {
   it.each([
     ['16:59', 409],
     ['17:00', 201],
-  ])('answers a start at %s after an entry that ends at 17:00 with %i', async (startTime, expectedStatus) => {
+  ])('for a start at %s after an entry that ends at 17:00 returns %i', async (startTime, expectedStatus) => {
     await createTimeEntry(team);
 
     expect((await postEntry({ startTime, endTime: '19:00' })).status).toBe(expectedStatus);

@@ -7,7 +7,7 @@ import { listAbsentMembers } from './branchAbsences.js';
 
 function listMemberItems(actor, dates, { member, absences }) {
   const isPending = (absence) => absence.kind === 'pending';
-  // `canListAbsence` leaves a viewer of leave nothing to mask.
+  // `canListAbsence` already omits sickness for a viewer of leave, so `kind` needs no masking.
   const unmaskLeave = (item) =>
     item.kind === 'away' && canViewLeave(actor, member) ? { ...item, kind: 'leave' } : item;
   const confirmedItems = describeAbsentDates(

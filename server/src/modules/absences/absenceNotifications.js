@@ -1,6 +1,6 @@
 import { publishedShifts } from '../../db/schema/rota.js';
 import { formatDate } from '../../lib/formatting.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { listPermissionHolderIds } from '../members/memberLookup.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
 import { projectEndDate } from './absenceRules.js';
@@ -31,13 +31,13 @@ export function notifyAbsentMember(tx, actor, member, message) {
 }
 
 /**
- * Tells the rota editors who cannot see the member's sickness about `absence`, at the member's branches and at any
+ * Notifies the rota editors who cannot see the member's sickness about `absence`, at the member's branches and at any
  * other where they have a shift during it. Approved leave and sickness send the same message, so that receiving
  * it does not disclose which of them it is.
  */
 export async function notifyRotaEditors(tx, actor, member, absence) {
   const { startDate } = absence;
-  const endDate = projectEndDate(absence, toLocalDate(tx.getCurrentTime(), actor.organisation.timezone));
+  const endDate = projectEndDate(absence, getToday(tx, actor.organisation));
   const memberShifts = await listMemberShifts(tx, publishedShifts, member.id, startDate, endDate);
   const excludedIds = [member.id, ...(await listManagerIds(tx, actor, 'staff.view', member))];
 

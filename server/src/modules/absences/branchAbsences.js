@@ -4,7 +4,7 @@ import { memberships } from '../../db/schema/memberships.js';
 import { sicknessEpisodes } from '../../db/schema/sickness.js';
 import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { ACTIVE_STATUSES } from '../leave/leaveStatuses.js';
 import { canListAbsence, projectEndDate } from './absenceRules.js';
 
@@ -63,7 +63,7 @@ const selectBranchAbsences = defineStatement('select_branch_absences', (db) => {
  */
 export async function listAbsentMembers(context, actor, { branchIds, fromDate, toDate }) {
   const rows = await selectBranchAbsences(context, { orgId: actor.orgId, branchIds, fromDate, toDate });
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const boundedRows = rows.map((row) => ({
     ...row,
     endDate: projectEndDate(row, today),

@@ -45,7 +45,7 @@ function saveAccount(context, authSession, { name, email, phone }) {
   });
 }
 
-/** The email is half of the credentials, so changing it needs the password. */
+/** The email is the sign-in identifier, so changing it needs the password. */
 export async function updateAccount(context, authSession, { currentPassword = '', ...values }, address) {
   const [user] = await context.db.select().from(users).where(eq(users.id, authSession.userId));
   if (values.email !== user?.email)

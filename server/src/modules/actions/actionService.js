@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { resolveBranchIds } from '../branches/branchLookup.js';
 import { listGapActions } from '../cover/gapActions.js';
 import { listExpenseActions } from '../expenses/expenseActions.js';
@@ -25,5 +25,5 @@ export async function listActions(context, actor, branchId) {
   const itemLists = await Promise.all(
     ACTION_SOURCES.map((listItems) => listItems(context, actor, branchIds)),
   );
-  return sortByUrgency(itemLists.flat(), toLocalDate(context.getCurrentTime(), actor.organisation.timezone));
+  return sortByUrgency(itemLists.flat(), getToday(context, actor.organisation));
 }

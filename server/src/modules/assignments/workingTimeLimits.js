@@ -21,7 +21,7 @@ const UNDER_18_LIMITS = {
 /** Returns the limits that apply on `date`. A member without a `dateOfBirth` is treated as an adult. */
 export function getWorkingTimeLimits(dateOfBirth, date) {
   if (!dateOfBirth) return ADULT_LIMITS;
-  // Compared as text, so that someone born on 29 February comes of age on 1 March.
+  // Compared as text, so that someone born on 29 February reaches `ADULT_AGE` on 1 March.
   const adultDate = `${Number(dateOfBirth.slice(0, 4)) + ADULT_AGE}${dateOfBirth.slice(4)}`;
   return date < adultDate ? UNDER_18_LIMITS : ADULT_LIMITS;
 }

@@ -3,7 +3,7 @@ import { unavailablePeriods } from '../../db/schema/availability.js';
 import { addDays } from '../../lib/dates.js';
 import { createConflictError, createNotFoundError, createValidationError } from '../../lib/errors.js';
 import { requireBranchPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { listBranchMemberIds } from '../assignments/branchMembers.js';
 import { getBranch } from '../branches/branchLookup.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
@@ -11,8 +11,6 @@ import { listUnavailablePeriods } from './availabilityLookup.js';
 import { isAllDay, listUnavailableWindows } from './unavailableWindows.js';
 
 const MAX_PERIOD_COUNT = 100;
-
-const getToday = (context, actor) => toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
 
 const describePeriod = ({ membershipId, ...period }) => ({ ...period, isAllDay: isAllDay(period) });
 
@@ -24,7 +22,7 @@ function broadcastChange(context, actor) {
 }
 
 function requireCurrentDates(context, actor, { endDate }) {
-  if (endDate && endDate < getToday(context, actor))
+  if (endDate && endDate < getToday(context, actor.organisation))
     throw createValidationError({ endDate: 'Choose today or a later day.' });
 }
 
@@ -32,7 +30,7 @@ function requireCurrentDates(context, actor, { endDate }) {
 export async function listOwnPeriods(context, actor) {
   const periods = await listUnavailablePeriods(context, {
     membershipIds: [actor.membershipId],
-    fromDate: getToday(context, actor),
+    fromDate: getToday(context, actor.organisation),
   });
   return periods.map(describePeriod);
 }

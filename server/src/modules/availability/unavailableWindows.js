@@ -2,7 +2,7 @@ import { addDays, getWeekday, listDates } from '../../lib/dates.js';
 import { getWindowEndDate } from '../assignments/dailyWindows.js';
 import { doRangesOverlap, getShiftEndDate } from '../shifts/shiftTimes.js';
 
-const appliesOn = ({ weekdays, startDate, endDate }, date) =>
+const appliesOnDate = ({ weekdays, startDate, endDate }, date) =>
   weekdays ? weekdays.includes(getWeekday(date)) : startDate <= date && date <= endDate;
 
 const toLocalRange = (window) => ({
@@ -16,7 +16,7 @@ export const isAllDay = ({ startTime, endTime }) => startTime === '00:00' && end
 export function listUnavailableWindows(periods, fromDate, toDate) {
   return listDates(fromDate, toDate).flatMap((date) =>
     periods
-      .filter((period) => appliesOn(period, date))
+      .filter((period) => appliesOnDate(period, date))
       .map((period) => ({
         membershipId: period.membershipId,
         date,

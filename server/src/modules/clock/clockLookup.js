@@ -1,4 +1,4 @@
-// The reads behind each tap. Both return at most one row unless the tap arrived late.
+// The queries for each clock event. Both return at most one row unless the tap arrived late.
 import { and, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { defineStatement } from '../../db/statements.js';

@@ -1,6 +1,6 @@
 import { createValidationError } from '../../lib/errors.js';
+import { MINUTE_MS } from '../../lib/timeZones.js';
 
-const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_ONLINE_DELAY_MS = 2 * MINUTE_MS;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;

@@ -10,7 +10,7 @@ import {
   requireDecisionPermission,
   requireViewPermission,
 } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { recountUndecidedLeave } from '../leave/leaveStorage.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { canEditContracts, requireManageableMember } from '../members/memberAccess.js';
@@ -38,7 +38,7 @@ function getVersionStatus(version, versions, today) {
 }
 
 function describeHistory(context, actor, member, versions) {
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const canViewRate = canViewMemberRecords(actor, 'reports.view', member);
   const canEdit = canEditContracts(actor, member);
 

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '../../db/pagination.js';
 import { addDays, countDaysBetween, getWeekday, getWeekStart } from '../../lib/dates.js';
 import { formatDate, formatTimeRange, getFirstName } from '../../lib/formatting.js';
 import { hasPermission } from '../../lib/permissions.js';
@@ -5,7 +6,6 @@ import { toLocalDate } from '../../lib/timeZones.js';
 import { loadBranchCovers } from './coverLookup.js';
 import { listGaps } from './gaps.js';
 
-const MAX_ACTION_COUNT = 100;
 // Bounds the cost of the Action Centre when a pattern has been applied many months ahead.
 const LOOKAHEAD_WEEK_COUNT = 8;
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
@@ -73,6 +73,6 @@ export async function listGapActions(context, actor, branchIds) {
       listPlannedWeekGaps(cover, yesterday, currentTime).map((gap) => ({ branch: cover.branch, gap })),
     )
     .sort((first, second) => first.gap.date.localeCompare(second.gap.date))
-    .slice(0, MAX_ACTION_COUNT)
+    .slice(0, PAGE_SIZE)
     .map((branchGap) => buildGapAction(branchGap, { today, showsBranch: covers.length > 1 }));
 }

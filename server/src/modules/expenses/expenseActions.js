@@ -1,12 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { PAGE_SIZE } from '../../db/pagination.js';
 import { expenses } from '../../db/schema/expenses.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { defineStatement } from '../../db/statements.js';
 import { getFirstName } from '../../lib/formatting.js';
 import { canDecideForMember, hasPermission } from '../../lib/permissions.js';
 import { formatAmount, formatCategory, getExpensePath } from './expenseMessages.js';
-
-const MAX_ACTION_COUNT = 100;
 
 const selectPendingExpenses = defineStatement('select_pending_expenses', (db) =>
   db
@@ -29,7 +28,7 @@ const selectPendingExpenses = defineStatement('select_pending_expenses', (db) =>
       ),
     )
     .orderBy(expenses.createdAt)
-    .limit(MAX_ACTION_COUNT),
+    .limit(PAGE_SIZE),
 );
 
 function buildActionItem(expense) {

@@ -3,7 +3,7 @@ import { expenses } from '../../db/schema/expenses.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createConflictError, createForbiddenError, createValidationError } from '../../lib/errors.js';
 import { requireDecisionPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { attachFile, deleteFile } from '../files/fileService.js';
 import { broadcastToManagers } from '../liveUpdates/broadcasts.js';
 import { listPermissionHolderIds } from '../members/memberLookup.js';
@@ -12,8 +12,6 @@ import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
 import { getExpense, getExpenseRow } from './expenseLookup.js';
 import { buildDecisionMessage, buildSubmissionMessage } from './expenseMessages.js';
 import { getPayDate } from './payDate.js';
-
-const getToday = (context, actor) => toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
 
 /** Runs an update or delete `query` on a pending expense. Of two concurrent calls, the second throws 409. */
 async function changePendingExpense(tx, expense, query) {
@@ -40,7 +38,7 @@ async function recordDecision(tx, actor, expense, decision) {
 }
 
 export function submitExpense(context, actor, values) {
-  if (values.date > getToday(context, actor))
+  if (values.date > getToday(context, actor.organisation))
     throw createValidationError({ date: 'Choose today or an earlier date.' });
 
   return runTransaction(context, async (tx) => {
@@ -74,7 +72,7 @@ export function approveExpense(context, actor, expenseId) {
     const payDate = getPayDate(expense.date, {
       periodRule: actor.organisation.payPeriod,
       locks: await listPeriodLocksForShare(tx, actor.orgId),
-      today: getToday(tx, actor),
+      today: getToday(tx, actor.organisation),
     });
     return recordDecision(tx, actor, expense, { status: 'approved', payDate });
   });

@@ -11,7 +11,7 @@ import {
   requireDecisionPermission,
   requireViewPermission,
 } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday, toLocalDate } from '../../lib/timeZones.js';
 import { notifyAbsentMember } from '../absences/absenceNotifications.js';
 import { getWorkingPattern } from '../absences/workingPattern.js';
 import { resolveBranchIds } from '../branches/branchLookup.js';
@@ -51,7 +51,7 @@ function listSelectableYears(organisation, member, today) {
 
 async function describeBalance(context, actor, member, date) {
   const { organisation } = actor;
-  const today = toLocalDate(context.getCurrentTime(), organisation.timezone);
+  const today = getToday(context, organisation);
   const leaveYear = getLeaveYear(organisation, date ?? today);
   const [balance] = await loadBalances(context, [{ membershipId: member.id, leaveYear }]);
   const adjustments = await listAdjustments(context, member.id, leaveYear);
@@ -91,10 +91,7 @@ export async function getLeaveBalance(context, actor, membershipId, { date }) {
 export async function listTeamBalances(context, actor, { branchId, date }) {
   const { organisation } = actor;
   const branchIds = await resolveBranchIds(context, actor, branchId);
-  const leaveYear = getLeaveYear(
-    organisation,
-    date ?? toLocalDate(context.getCurrentTime(), organisation.timezone),
-  );
+  const leaveYear = getLeaveYear(organisation, date ?? getToday(context, organisation));
   const members = await context.db
     .select({ membershipId: memberships.id, memberName: memberships.name })
     .from(memberships)
@@ -133,7 +130,7 @@ export function adjustAllowance(context, actor, membershipId, values) {
       );
     }
 
-    const today = toLocalDate(tx.getCurrentTime(), actor.organisation.timezone);
+    const today = getToday(tx, actor.organisation);
     await tx.db.insert(leaveAdjustments).values({
       ...values,
       // With today's date, an adjustment stays in the current year when `leaveYearStartMonth` is corrected.

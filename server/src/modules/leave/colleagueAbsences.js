@@ -1,4 +1,4 @@
-// Who else is off during a request.
+// Colleagues' absences that overlap a leave request.
 import { getWeekday, getWeekStart } from '../../lib/dates.js';
 import { getFirstName } from '../../lib/formatting.js';
 import { doLeaveRangesOverlap } from './leaveRules.js';

@@ -1,7 +1,7 @@
 import { publishedShifts, shifts } from '../../db/schema/rota.js';
 import { listDates } from '../../lib/dates.js';
 import { hasBranchPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { listAbsentMembers } from '../absences/branchAbsences.js';
 import { describeMemberShift, listRosteredDates, listShiftsToOpen } from '../absences/memberShifts.js';
 import { findBankHolidayTitle } from '../bankHolidays/bankHolidays.js';
@@ -64,7 +64,7 @@ async function assessImpact(context, actor, member, request) {
     fromDate: request.startDate,
     toDate: request.endDate,
   });
-  const today = toLocalDate(context.getCurrentTime(), organisation.timezone);
+  const today = getToday(context, organisation);
   return {
     balanceEffect: describeBalanceEffect(request.type, balances, today),
     colleagueAbsences: listColleagueAbsences(absentMembers, member, request),

@@ -1,17 +1,16 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { PAGE_SIZE } from '../../db/pagination.js';
 import { leaveRequests } from '../../db/schema/leave.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { defineStatement } from '../../db/statements.js';
 import { groupBy } from '../../lib/collections.js';
 import { hasPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { listAbsentMembers } from '../absences/branchAbsences.js';
 import { loadBalances } from './balanceLookup.js';
 import { listColleagueAbsences, summarizeColleagueAbsences } from './colleagueAbsences.js';
 import { describeBalanceEffect, formatLeaveRange, LEAVE_TYPE_LABELS } from './leaveMessages.js';
 import { listLeaveYears } from './leaveYears.js';
-
-const MAX_ACTION_COUNT = 100;
 
 const selectPendingRequests = defineStatement('select_pending_leave_requests', (db) =>
   db
@@ -30,7 +29,7 @@ const selectPendingRequests = defineStatement('select_pending_leave_requests', (
       ),
     )
     .orderBy(leaveRequests.startDate, leaveRequests.id)
-    .limit(MAX_ACTION_COUNT),
+    .limit(PAGE_SIZE),
 );
 
 /** Lists the pending requests that `actor` can decide as Action Centre items, soonest first. */
@@ -61,7 +60,7 @@ export async function listLeaveActions(context, actor, branchIds) {
       .at(-1),
   });
   const balancesByRequest = groupBy(balances, (balance) => balance.requestId);
-  const today = toLocalDate(context.getCurrentTime(), organisation.timezone);
+  const today = getToday(context, organisation);
 
   return rows.map(({ request, member }) => {
     const balanceEffect = describeBalanceEffect(request.type, balancesByRequest.get(request.id), today);

@@ -6,7 +6,7 @@ import { publishedShifts } from '../../db/schema/rota.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createNotFoundError } from '../../lib/errors.js';
 import { requireDecisionPermission, requireViewPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { notifyAbsentMember, notifyManagers } from '../absences/absenceNotifications.js';
 import { requireActiveMember } from '../absences/absenceRules.js';
 import { listRosteredDates, listShiftsToOpen } from '../absences/memberShifts.js';
@@ -27,7 +27,7 @@ export async function listLeaveRequests(context, actor, membershipId, { date, cu
   const member = await getMember(context, actor, membershipId);
   requireViewPermission(actor, 'leave.approve', member);
 
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const { startDate, endDate } = getLeaveYear(actor.organisation, date ?? today);
   const isListed =
     startDate <= today && today <= endDate
@@ -76,7 +76,7 @@ export async function previewLeave(context, actor, { membershipId, replacedReque
     balanceEffect: describeBalanceEffect(
       type,
       balances.map((balance) => projectBalance(balance, charges, replacedCharges)),
-      toLocalDate(context.getCurrentTime(), organisation.timezone),
+      getToday(context, organisation),
     ),
     blocker: rangeError?.message ?? null,
   };

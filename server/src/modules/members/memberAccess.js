@@ -1,4 +1,4 @@
-// Who may do what to a member. Here `member` is a membership row with its `role` row.
+// Access rules for operations on a member. Here `member` is a membership row with its `role` row.
 import { createForbiddenError } from '../../lib/errors.js';
 import {
   canDecideForMember,

@@ -1,11 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { PAGE_SIZE } from '../../db/pagination.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { defineStatement } from '../../db/statements.js';
 import { toLocalDate } from '../../lib/timeZones.js';
 import { canManageMember, canManageStaff } from './memberAccess.js';
 import { selectMembersWithRoles } from './memberLookup.js';
-
-const MAX_ACTION_COUNT = 100;
 
 const selectJoinRequests = defineStatement('select_join_requests', (db) =>
   selectMembersWithRoles(db)
@@ -17,7 +16,7 @@ const selectJoinRequests = defineStatement('select_join_requests', (db) =>
       ),
     )
     .orderBy(memberships.createdAt, memberships.id)
-    .limit(MAX_ACTION_COUNT),
+    .limit(PAGE_SIZE),
 );
 
 /** Lists the Action Centre items for the pending members whom `actor` can admit. */

@@ -4,7 +4,7 @@ import { lockMemberships } from '../../db/locks.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createConflictError, createForbiddenError, createValidationError } from '../../lib/errors.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { listBranches } from '../branches/branchLookup.js';
 import { broadcastToMembers, broadcastToOrganisation, disconnectMembers } from '../liveUpdates/broadcasts.js';
 import { getRole } from '../roles/roleLookup.js';
@@ -36,10 +36,7 @@ export function updateMemberDetails(context, actor, membershipId, values) {
     await lockMemberships(tx, [membershipId]);
     const member = await getMemberWithRole(tx, actor.orgId, membershipId);
     requireManageableMember(actor, member);
-    if (
-      values.dateOfBirth &&
-      values.dateOfBirth >= toLocalDate(tx.getCurrentTime(), actor.organisation.timezone)
-    ) {
+    if (values.dateOfBirth && values.dateOfBirth >= getToday(tx, actor.organisation)) {
       throw createValidationError({ dateOfBirth: 'Choose a date in the past.' });
     }
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { organisations } from '../../db/schema/organisations.js';
 import { addDays } from '../../lib/dates.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { broadcastToOrganisation } from '../liveUpdates/broadcasts.js';
 import { listPeriodLocks } from '../payroll/periodLocks.js';
 import { describePayPeriod, findPayPeriod } from './payPeriods.js';
@@ -22,7 +22,7 @@ export async function updatePayRules(context, actor, rules) {
 
 /** Lists the previous, current and next pay periods that `rule` would give. */
 export async function previewPayPeriods(context, actor, rule) {
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const locks = await listPeriodLocks(context, actor.orgId);
   const { startDate, endDate } = findPayPeriod(rule, locks, today);
   return [addDays(startDate, -1), today, addDays(endDate, 1)].map((date) =>

@@ -6,7 +6,7 @@ import { lockedItems } from '../../db/schema/payroll.js';
 import { publishedShifts } from '../../db/schema/rota.js';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { requireBranchPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { getBranch } from '../branches/branchLookup.js';
 import { loadContractVersions } from '../contracts/contractLookup.js';
 import { listPeriodLocksForShare } from '../payroll/periodLocks.js';
@@ -57,8 +57,6 @@ const selectScopeMembers = defineBulkStatement('select_pay_scope_members', (db) 
     .orderBy(name, id);
 });
 
-const getToday = (context, actor) => toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
-
 /** Returns `[branchId]`, or all the actor's branches when it is undefined. The route has checked `permission`. */
 export async function resolveBranchIds(context, actor, permission, branchId) {
   if (!branchId) return actor.accessibleBranchIds;
@@ -80,7 +78,7 @@ export async function loadPayScope(context, actor, { locks, branchIds, fromDate,
     branchIds,
     fromDate,
     toDate,
-    today: getToday(context, actor),
+    today: getToday(context, actor.organisation),
     hasOpenDates: findFirstOpenDate(locks, fromDate) <= toDate,
     calendar: buildPayCalendar(actor.organisation, fromDate, toDate),
     members: members.sort((first, second) => first.name.localeCompare(second.name)),
@@ -92,7 +90,11 @@ export async function loadPayScope(context, actor, { locks, branchIds, fromDate,
 }
 
 /** Loads the scope of the pay period that contains `date` (default: today), with its `period` and `currency`. */
-export async function loadPeriodScope(context, actor, { date = getToday(context, actor), ...options }) {
+export async function loadPeriodScope(
+  context,
+  actor,
+  { date = getToday(context, actor.organisation), ...options },
+) {
   const period = findPayPeriod(actor.organisation.payPeriod, options.locks, date);
   const scope = await loadPayScope(context, actor, {
     ...options,

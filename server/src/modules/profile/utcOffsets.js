@@ -1,6 +1,5 @@
-import { getUtcOffsetMinutes } from '../../lib/timeZones.js';
+import { getUtcOffsetMinutes, MINUTE_MS } from '../../lib/timeZones.js';
 
-const MINUTE_MS = 60_000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 const WINDOW_MS = 26 * WEEK_MS;
 

@@ -2,7 +2,7 @@ import { and, between, count, eq, gt, isNull, sum } from 'drizzle-orm';
 import { timeEntries } from '../../db/schema/timeEntries.js';
 import { addDays, addMonths } from '../../lib/dates.js';
 import { createForbiddenError } from '../../lib/errors.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { canViewSickness } from '../absences/absenceRules.js';
 import { listBranches } from '../branches/branchLookup.js';
 import { getMember } from '../members/memberLookup.js';
@@ -34,7 +34,7 @@ export async function getMemberStatistics(context, actor, membershipId) {
   const member = await getMember(context, actor, membershipId);
   if (!canViewSickness(actor, member)) throw createForbiddenError();
 
-  const toDate = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const toDate = getToday(context, actor.organisation);
   const fromDate = addDays(addMonths(toDate, -STATISTICS_MONTH_COUNT), 1);
   const [locks, branches] = await Promise.all([
     listPeriodLocks(context, actor.orgId),

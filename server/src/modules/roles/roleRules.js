@@ -1,4 +1,4 @@
-// Nobody hands out more access than they hold. `grantor` is an actor, or has its `permissions` and `isOwner`.
+// `grantor` can grant only the permissions that it holds. `grantor` is an actor, or has its `permissions` and `isOwner`.
 import { createForbiddenError } from '../../lib/errors.js';
 import { hasPermission } from '../../lib/permissions.js';
 

@@ -50,7 +50,7 @@ export async function loadDisplayedDraft(context, rotaWeekId) {
   return buildDraft(await selectDisplayedDraft(context, { rotaWeekId }));
 }
 
-/** Locks a rota week and everyone on it, and returns the week with its draft. */
+/** Locks a rota week and its assignees' memberships, and returns the week with its draft. */
 export async function lockDraft(tx, actor, rotaWeekId) {
   await getEditableRotaWeek(tx, actor, rotaWeekId);
   const [rotaWeek] = await lockRotaWeeks(tx, [rotaWeekId]);

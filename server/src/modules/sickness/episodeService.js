@@ -11,7 +11,7 @@ import {
 } from '../../lib/errors.js';
 import { formatDate } from '../../lib/formatting.js';
 import { requireDecisionPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { notifyManagers, notifyRotaEditors } from '../absences/absenceNotifications.js';
 import { attachFile, deleteFile } from '../files/fileService.js';
 import { restoreLeaveDays } from '../leave/restoration.js';
@@ -29,7 +29,7 @@ async function lockEpisode(tx, actor, episodeId) {
   const unlockedRow = await getEpisode(tx, actor, episodeId);
   await lockMemberships(tx, [unlockedRow.member.id]);
   const { episode, member } = await getEpisode(tx, actor, episodeId);
-  const today = toLocalDate(tx.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(tx, actor.organisation);
   return { episode, member, today, ...getAllowedActions(actor, member, episode, today) };
 }
 

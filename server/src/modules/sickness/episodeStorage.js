@@ -45,7 +45,7 @@ export async function updateEpisode(tx, episode, values) {
   return updatedEpisode;
 }
 
-/** Tells those who may see `episode` its dates. The text shows on lock screens, so it names no cause. */
+/** Notifies the permitted viewers of `episode` of its dates. The text shows on lock screens, so it names no cause. */
 export async function notifyEpisodeViewers(tx, actor, member, episode) {
   const message = {
     body: `Recorded by ${actor.name}: ${formatEpisodeDates(episode)}.`,

@@ -7,7 +7,7 @@ import { sicknessEpisodes } from '../../db/schema/sickness.js';
 import { addDays } from '../../lib/dates.js';
 import { createForbiddenError } from '../../lib/errors.js';
 import { canDecideForMember, hasBranchPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { canViewSickness, projectEndDate } from '../absences/absenceRules.js';
 import { describeMemberShift, listMemberShifts } from '../absences/memberShifts.js';
 import { resolveBranchIds } from '../branches/branchLookup.js';
@@ -58,7 +58,7 @@ async function listUncoveredShifts(context, actor, episode, today) {
 }
 
 export async function describeEpisodeDetail(context, actor, member, episode) {
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const versionsByMember = await loadContractVersions(context, [member.id]);
   const fitNotes = await context.db
     .select(fileColumns)
@@ -100,7 +100,7 @@ async function listEpisodes(context, actor, condition, cursor) {
       ),
     sicknessEpisodes,
   );
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const versionsByMember = await loadContractVersions(
     context,
     page.items.map(({ membershipId }) => membershipId),

@@ -1,14 +1,13 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { PAGE_SIZE } from '../../db/pagination.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { sicknessEpisodes } from '../../db/schema/sickness.js';
 import { defineStatement } from '../../db/statements.js';
 import { getFirstName } from '../../lib/formatting.js';
 import { hasPermission } from '../../lib/permissions.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import { formatEpisodeDates } from './episodeLookup.js';
 import { getEpisodeStatus, getFitNoteDate, isFitNoteDue } from './sicknessRules.js';
-
-const MAX_ACTION_COUNT = 100;
 
 const selectUnclosedEpisodes = defineStatement('select_unclosed_sickness_episodes', (db) => {
   const { id, orgId, membershipId, startDate, endDate, fitNoteFileIds, closedAt } = sicknessEpisodes;
@@ -39,7 +38,7 @@ function findDueAction(episode, today) {
 /** Lists the unclosed episodes that need a fit note or a return date as Action Centre items. */
 export async function listSicknessActions(context, actor, branchIds) {
   if (!hasPermission(actor, 'staff.view')) return [];
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const episodes = await selectUnclosedEpisodes(context, { orgId: actor.orgId, branchIds });
 
   return episodes
@@ -47,7 +46,7 @@ export async function listSicknessActions(context, actor, branchIds) {
       (episode) =>
         (actor.isOwner || episode.membershipId !== actor.membershipId) && findDueAction(episode, today),
     )
-    .slice(0, MAX_ACTION_COUNT)
+    .slice(0, PAGE_SIZE)
     .map((episode) => ({
       ...findDueAction(episode, today),
       kind: 'sickness',

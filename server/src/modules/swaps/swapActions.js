@@ -1,9 +1,8 @@
+import { PAGE_SIZE } from '../../db/pagination.js';
 import { formatDate, getFirstName } from '../../lib/formatting.js';
 import { hasPermission } from '../../lib/permissions.js';
 import { listActiveSwaps } from './swapLookup.js';
 import { getAllowedActions, getSwapKind, listSwapShifts } from './swapRules.js';
-
-const MAX_ACTION_COUNT = 100;
 
 const TITLES_BY_KIND = {
   exchange: 'Shift swap',
@@ -36,6 +35,6 @@ export async function listSwapActions(context, actor, branchIds) {
   return swaps
     .filter((swap) => swap.approvalBranchIds.some((branchId) => branchIds.includes(branchId)))
     .filter((swap) => getAllowedActions(actor, swap).canApprove)
-    .slice(0, MAX_ACTION_COUNT)
+    .slice(0, PAGE_SIZE)
     .map(buildSwapAction);
 }

@@ -1,5 +1,5 @@
 import { createForbiddenError } from '../../lib/errors.js';
-import { toLocalDate } from '../../lib/timeZones.js';
+import { getToday } from '../../lib/timeZones.js';
 import {
   assessSwap,
   listSwapWarnings,
@@ -66,7 +66,7 @@ async function filterWorkableShifts(context, actor, shifts) {
 }
 
 export async function getSwapOverview(context, actor) {
-  const today = toLocalDate(context.getCurrentTime(), actor.organisation.timezone);
+  const today = getToday(context, actor.organisation);
   const activeSwaps = await listActiveSwaps(context, actor.orgId);
   const unclaimedShifts = (await listOpenShifts(context, actor, today)).filter((shift) =>
     isUnclaimed(shift, activeSwaps),

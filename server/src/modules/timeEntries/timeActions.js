@@ -67,7 +67,7 @@ const selectTimeActions = defineBatchStatement('select_time_actions', (db) => ({
 
 function describeFlaggedEntry(actor, entry) {
   const { id, date, memberName, workedMinutes, flags, flagReason } = entry;
-  // The length of a forgotten entry is in doubt, so the approver has to see it.
+  // `workedMinutes` is unreliable after a forgotten clock-out, so the approver has to see it.
   const showsHours = flags.includes('forgottenClockOut') && workedMinutes > 0;
   return {
     kind: 'flaggedEntry',

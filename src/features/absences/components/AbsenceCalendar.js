@@ -19,7 +19,7 @@ function buildBadge(absences) {
   };
 }
 
-/** A month with the number of people off each day, above those of the selected day. It scrolls itself. */
+/** A month with the number of people off each day, above those of the selected day. It has its own scroll container. */
 export function AbsenceCalendar({ branchId, header }) {
   const navigation = useNavigation();
   const today = useToday();

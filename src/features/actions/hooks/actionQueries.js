@@ -1,14 +1,14 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchActions } from '../api/actionRequests';
 
-const actionKeys = { all: ['actions'], list: (branchId) => ['actions', branchId] };
+const actionKeys = { all: ['actions'], getList: (branchId) => ['actions', branchId] };
 
 const meta = {
   topics: ['rota', 'cover', 'absences', 'time', 'swaps', 'expenses', 'members', 'organisation'],
 };
 
 const buildListOptions = (branchId) => ({
-  queryKey: actionKeys.list(branchId),
+  queryKey: actionKeys.getList(branchId),
   queryFn: () => fetchActions(branchId),
   meta,
 });

@@ -10,17 +10,17 @@ import {
 
 const availabilityKeys = {
   periods: ['availability', 'periods'],
-  branchWeek: (branchId, weekStart) => ['availability', 'branchWeek', branchId, weekStart],
+  getBranchWeek: (branchId, weekStart) => ['availability', 'branchWeek', branchId, weekStart],
 };
 const meta = { topics: ['availability'] };
 
 export const useUnavailablePeriodsQuery = () =>
   useQuery({ queryKey: availabilityKeys.periods, queryFn: fetchUnavailablePeriods, meta });
 
-/** Stays without data for a member who lacks `rota.edit`. */
+/** `data` is undefined for a member who lacks `rota.edit`. */
 export function useBranchUnavailabilityQuery({ branchId, weekStart }) {
   return useQuery({
-    queryKey: availabilityKeys.branchWeek(branchId, weekStart),
+    queryKey: availabilityKeys.getBranchWeek(branchId, weekStart),
     queryFn: () => fetchBranchUnavailability({ branchId, weekStart }),
     enabled: useHasPermission('rota.edit') && Boolean(branchId),
     meta: { topics: ['availability', 'members'] },

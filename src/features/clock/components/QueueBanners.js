@@ -27,7 +27,7 @@ function WaitingEventsBanner({ events }) {
   );
 }
 
-/** Says which taps the server does not have. Renders nothing when there are none. */
+/** Shows the unacknowledged clock events. Renders nothing when there are none. */
 export function UnsentEventsBanner() {
   const { waitingEvents, failedEvents, isDelayed } = useQueuedEvents();
   return (

@@ -3,7 +3,7 @@ import { fetchClockState } from '../api/clockRequests';
 
 const clockKeys = { getState: (membershipId) => ['clock', membershipId] };
 
-/** Stands in for a state that has never loaded, so that a tap can still be recorded. */
+/** The default for a state that has never loaded, so that a tap can still be recorded. */
 export const EMPTY_CLOCK_STATE = { entries: [], shifts: [], branches: [] };
 
 export const createClockStateQueryOptions = (membershipId) => ({

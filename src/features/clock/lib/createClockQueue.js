@@ -13,7 +13,7 @@ import { sendClockEvent } from '../api/clockRequests';
 import { setCachedEntry } from './clockStateCache';
 import { deleteStoredEvents, readStoredEvents, writeStoredEvents } from './eventStorage';
 
-// These concern the session or the moment, not the event, which can succeed later.
+// Auth and transient errors, after which the same event can be retried.
 const TEMPORARY_ERROR_CODES = [
   'unauthenticated',
   'membership_inactive',

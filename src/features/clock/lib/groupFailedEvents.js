@@ -6,7 +6,7 @@ function listBreaks(taps) {
   );
 }
 
-/** Groups refused events by entry. `values` holds what the taps say about the entry, in the form's fields. */
+/** Groups refused events by entry. `values` holds the form values derived from the events. */
 export function groupFailedEvents(failedEvents, utcOffsets) {
   return [...new Set(failedEvents.map(({ entryId }) => entryId))].map((entryId) => {
     const events = failedEvents.filter((event) => event.entryId === entryId);

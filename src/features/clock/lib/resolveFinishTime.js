@@ -1,6 +1,4 @@
-import { addDays, toLocalDateTime } from '../../../lib/dates';
-
-const MINUTE_MS = 60_000;
+import { addDays, MINUTE_MS, toLocalDateTime } from '../../../lib/dates';
 
 /** Returns the first local `time` from the entry's clock-in. The server ignores `instant`, which is for display. */
 export function resolveFinishTime(entry, time, utcOffsets) {

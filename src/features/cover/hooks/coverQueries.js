@@ -6,10 +6,10 @@ import { toCoverTarget } from '../lib/coverTarget';
 
 const GAP_TOPICS = ['cover', 'rota', 'absences', 'members', 'organisation'];
 
-/** Stays without data for a member who lacks `rota.edit`. */
+/** `data` is undefined for a member who lacks `rota.edit`. */
 export function useShortfallsQuery({ branchId, weekStart }) {
   return useQuery({
-    queryKey: coverKeys.shortfalls(branchId, weekStart),
+    queryKey: coverKeys.getShortfalls(branchId, weekStart),
     queryFn: () => fetchShortfalls({ branchId, weekStart }),
     enabled: useHasPermission('rota.edit') && Boolean(branchId),
     meta: { topics: GAP_TOPICS },
@@ -18,7 +18,7 @@ export function useShortfallsQuery({ branchId, weekStart }) {
 
 export function useGapsQuery({ branchId, date, isEnabled }) {
   return useQuery({
-    queryKey: coverKeys.gaps(branchId, date),
+    queryKey: coverKeys.getGaps(branchId, date),
     queryFn: () => fetchGaps({ branchId, date }),
     enabled: isEnabled,
     meta: { topics: GAP_TOPICS },
@@ -27,7 +27,7 @@ export function useGapsQuery({ branchId, date, isEnabled }) {
 
 export function useCoverSearchQuery(target) {
   return useQuery({
-    queryKey: coverKeys.search(target),
+    queryKey: coverKeys.getSearch(target),
     queryFn: () => searchCover(target),
     enabled: Boolean(target),
     meta: { topics: [...GAP_TOPICS, 'availability', 'swaps'] },
@@ -38,7 +38,7 @@ function useCoverMutation(mutationFn, topics) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (search) => queryClient.setQueryData(coverKeys.search(toCoverTarget(search)), search),
+    onSuccess: (search) => queryClient.setQueryData(coverKeys.getSearch(toCoverTarget(search)), search),
     meta: { topics },
   });
 }

@@ -6,14 +6,14 @@ import { coverKeys } from '../lib/coverKeys';
 const meta = { topics: ['cover'] };
 
 export function useCoverRulesQuery(branchId) {
-  return useQuery({ queryKey: coverKeys.rules(branchId), queryFn: () => fetchCoverRules(branchId), meta });
+  return useQuery({ queryKey: coverKeys.getRules(branchId), queryFn: () => fetchCoverRules(branchId), meta });
 }
 
 export function useSaveCoverRuleMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: saveCoverRule,
-    onSuccess: (rule) => saveListItem(queryClient, coverKeys.rules(rule.branchId), rule),
+    onSuccess: (rule) => saveListItem(queryClient, coverKeys.getRules(rule.branchId), rule),
     meta,
   });
 }
@@ -22,7 +22,7 @@ export function useDeleteCoverRuleMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: deleteCoverRule,
-    onSuccess: (_data, rule) => removeListItem(queryClient, coverKeys.rules(rule.branchId), rule.id),
+    onSuccess: (_data, rule) => removeListItem(queryClient, coverKeys.getRules(rule.branchId), rule.id),
     meta,
   });
 }

@@ -1,6 +1,6 @@
 export const coverKeys = {
-  rules: (branchId) => ['cover', 'rules', branchId],
-  shortfalls: (branchId, weekStart) => ['cover', 'shortfalls', branchId, weekStart],
-  gaps: (branchId, date) => ['cover', 'gaps', branchId, date],
-  search: (target) => ['cover', 'search', target],
+  getRules: (branchId) => ['cover', 'rules', branchId],
+  getShortfalls: (branchId, weekStart) => ['cover', 'shortfalls', branchId, weekStart],
+  getGaps: (branchId, date) => ['cover', 'gaps', branchId, date],
+  getSearch: (target) => ['cover', 'search', target],
 };

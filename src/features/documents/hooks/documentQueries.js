@@ -2,18 +2,22 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { removeListItem, saveListItem } from '../../../api/listCache';
 import { createDocument, deleteDocument, fetchDocuments } from '../api/documentRequests';
 
-const documentKeys = { list: (membershipId) => ['documents', membershipId] };
+const documentKeys = { getList: (membershipId) => ['documents', membershipId] };
 const meta = { topics: ['documents'] };
 
 export const useDocumentsQuery = (membershipId) =>
-  useQuery({ queryKey: documentKeys.list(membershipId), queryFn: () => fetchDocuments(membershipId), meta });
+  useQuery({
+    queryKey: documentKeys.getList(membershipId),
+    queryFn: () => fetchDocuments(membershipId),
+    meta,
+  });
 
 export function useCreateDocumentMutation(membershipId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => createDocument(membershipId, body),
     meta,
-    onSuccess: (document) => saveListItem(queryClient, documentKeys.list(membershipId), document),
+    onSuccess: (document) => saveListItem(queryClient, documentKeys.getList(membershipId), document),
   });
 }
 
@@ -23,6 +27,6 @@ export function useDeleteDocumentMutation(membershipId) {
     mutationFn: deleteDocument,
     meta,
     onSuccess: (_data, documentId) =>
-      removeListItem(queryClient, documentKeys.list(membershipId), documentId),
+      removeListItem(queryClient, documentKeys.getList(membershipId), documentId),
   });
 }

@@ -13,9 +13,9 @@ import {
 
 const expenseKeys = {
   lists: ['expenses', 'list'],
-  list: (filters) => [...expenseKeys.lists, filters],
-  totals: (scope) => ['expenses', 'totals', scope],
-  detail: (expenseId) => ['expenses', 'detail', expenseId],
+  getList: (filters) => [...expenseKeys.lists, filters],
+  getTotals: (scope) => ['expenses', 'totals', scope],
+  getDetail: (expenseId) => ['expenses', 'detail', expenseId],
 };
 const meta = { topics: ['expenses'] };
 
@@ -29,19 +29,19 @@ function findListedExpense(queryClient, expenseId) {
 export function useExpensesQuery(filters) {
   return useInfiniteQuery({
     ...PAGED_QUERY_OPTIONS,
-    queryKey: expenseKeys.list(filters),
+    queryKey: expenseKeys.getList(filters),
     queryFn: ({ pageParam }) => fetchExpensePage({ ...filters, cursor: pageParam }),
     meta,
   });
 }
 
 export const useExpenseTotalsQuery = (scope) =>
-  useQuery({ queryKey: expenseKeys.totals(scope), queryFn: () => fetchExpenseTotals(scope), meta });
+  useQuery({ queryKey: expenseKeys.getTotals(scope), queryFn: () => fetchExpenseTotals(scope), meta });
 
 export function useExpenseQuery(expenseId) {
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: expenseKeys.detail(expenseId),
+    queryKey: expenseKeys.getDetail(expenseId),
     queryFn: () => fetchExpense(expenseId),
     placeholderData: () => findListedExpense(queryClient, expenseId),
     meta,
@@ -54,7 +54,7 @@ export function useSubmitExpenseMutation() {
     mutationFn: submitExpense,
     meta,
     onSuccess: (expense) =>
-      prependPagedItem(queryClient, expenseKeys.list({ scope: 'own', status: null }), expense),
+      prependPagedItem(queryClient, expenseKeys.getList({ scope: 'own', status: null }), expense),
   });
 }
 
@@ -65,7 +65,7 @@ function useDecisionMutation(mutationFn) {
     mutationFn,
     meta,
     onSuccess(expense) {
-      queryClient.setQueryData(expenseKeys.detail(expense.id), expense);
+      queryClient.setQueryData(expenseKeys.getDetail(expense.id), expense);
       replacePagedItem(queryClient, expenseKeys.lists, expense);
     },
   });

@@ -11,7 +11,7 @@ const INACTIVE_MESSAGES = {
     "This code doesn't work at the moment. Its branch is archived, or whoever created it can no longer give its role.",
 };
 
-/** Shows a shared or personal code, with the ways to pass it on. `onRevoke` returns a promise. */
+/** Shows a shared or personal code, with its copy and share buttons. `onRevoke` returns a promise. */
 export function JoinCodeSheet({ joinCode, title, subtitle, onRevoke, onClose }) {
   const { organisation } = useProfile();
   const [isConfirmingRevoke, setIsConfirmingRevoke] = useState(false);

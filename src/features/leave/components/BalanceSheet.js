@@ -12,7 +12,7 @@ function describeCountedDays({ workingWeekdays, worksBankHolidays }) {
   return `Leave counts on ${formatList(weekdayLabels)}, ${worksBankHolidays ? 'including' : 'except'} bank holidays.`;
 }
 
-/** The arithmetic behind a balance. */
+/** The calculation of a leave balance. */
 export function BalanceSheet({ balance, onClose }) {
   const { contractDays, adjustments, approvedDays, pendingDays, remainingDays } = balance;
   const hasContract = contractDays !== null;

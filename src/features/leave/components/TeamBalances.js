@@ -23,7 +23,7 @@ function RemainingFigure({ balance: { remainingDays, allowanceDays } }) {
   );
 }
 
-/** Everyone's balance for a leave year. It scrolls itself. */
+/** Everyone's balance for a leave year. It has its own scroll container. */
 export function TeamBalances({ branchId, header }) {
   const navigation = useNavigation();
   const [date, setDate] = useState(undefined);

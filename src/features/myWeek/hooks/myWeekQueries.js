@@ -5,7 +5,7 @@ import { useProfile } from '../../session';
 import { fetchMyWeek, fetchShiftDetail } from '../api/myWeekRequests';
 import { buildCachedShiftDetail } from '../lib/cachedShiftDetail';
 
-const myWeekKeys = { week: ['myWeek'], shift: (shiftId) => ['myWeek', 'shift', shiftId] };
+const myWeekKeys = { week: ['myWeek'], getShift: (shiftId) => ['myWeek', 'shift', shiftId] };
 
 const MY_WEEK_TOPICS = ['rota', 'time', 'absences', 'tasks', 'announcements', 'members', 'organisation'];
 
@@ -26,7 +26,7 @@ export function useShiftDetailQuery(shiftId) {
   const queryClient = useQueryClient();
   const { branches } = useProfile();
   return useQuery({
-    queryKey: myWeekKeys.shift(shiftId),
+    queryKey: myWeekKeys.getShift(shiftId),
     queryFn: () => fetchShiftDetail(shiftId),
     initialData: () =>
       buildCachedShiftDetail(shiftId, {

@@ -1,8 +1,7 @@
 import { formatDate, formatDateRange } from '../../../lib/dateFormats';
-import { addDays, countDaysBetween, getWeekStart } from '../../../lib/dates';
+import { addDays, countDaysBetween, getWeekStart, MINUTE_MS } from '../../../lib/dates';
 import { formatDuration } from '../../../lib/numberFormats';
 
-const MINUTE_MS = 60_000;
 const COUNTDOWN_MINUTES = 180;
 
 /** Lists the running and future shifts that the member has not worked. `todayEntries` includes unsent ones. */

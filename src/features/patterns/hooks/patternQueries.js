@@ -9,18 +9,18 @@ import {
 } from '../api/patternRequests';
 
 const patternKeys = {
-  list: (branchId) => ['patterns', 'list', branchId],
-  detail: (patternId) => ['patterns', 'detail', patternId],
+  getList: (branchId) => ['patterns', 'list', branchId],
+  getDetail: (patternId) => ['patterns', 'detail', patternId],
 };
 const meta = { topics: ['patterns'] };
 
 export const usePatternsQuery = (branchId) =>
-  useQuery({ queryKey: patternKeys.list(branchId), queryFn: () => fetchPatterns(branchId), meta });
+  useQuery({ queryKey: patternKeys.getList(branchId), queryFn: () => fetchPatterns(branchId), meta });
 
 /** Not cached, because the editor takes its values from the first data that it receives. */
 export const usePatternQuery = (patternId) =>
   useQuery({
-    queryKey: patternKeys.detail(patternId),
+    queryKey: patternKeys.getDetail(patternId),
     queryFn: () => fetchPattern(patternId),
     gcTime: 0,
     meta: { topics: ['patterns', 'members'] },

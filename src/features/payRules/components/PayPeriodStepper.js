@@ -6,7 +6,7 @@ import { GUTTER } from '../../../theme';
 import { useToday } from '../../session';
 import { formatPayPeriod } from '../lib/payFormats';
 
-/** Sits under a `TopBar`, and steps the screen's `date` route parameter. `period` is undefined until it loads. */
+/** Renders under a `TopBar`, and steps the screen's `date` route parameter. `period` is undefined until it loads. */
 export function PayPeriodStepper({ period }) {
   const navigation = useNavigation();
   const today = useToday();

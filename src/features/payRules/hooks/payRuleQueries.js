@@ -1,7 +1,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchPayRules, previewPayPeriods, savePayRules } from '../api/payRuleRequests';
 
-const payRuleKeys = { detail: ['payRules'], preview: (payPeriod) => ['payRules', 'preview', payPeriod] };
+const payRuleKeys = { detail: ['payRules'], getPreview: (payPeriod) => ['payRules', 'preview', payPeriod] };
 const meta = { topics: ['organisation'] };
 
 export const usePayRulesQuery = () =>
@@ -9,7 +9,7 @@ export const usePayRulesQuery = () =>
 
 export function usePayPeriodPreviewQuery(payPeriod) {
   return useQuery({
-    queryKey: payRuleKeys.preview(payPeriod),
+    queryKey: payRuleKeys.getPreview(payPeriod),
     queryFn: () => previewPayPeriods(payPeriod),
     placeholderData: keepPreviousData,
     meta: { topics: ['payroll'] },

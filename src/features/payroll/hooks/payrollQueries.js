@@ -3,15 +3,15 @@ import { PAY_TOPICS } from '../../payRules';
 import { fetchPayroll, fetchPayrollChecks, lockPeriod, unlockPeriod } from '../api/payrollRequests';
 
 const payrollKeys = {
-  summary: (filter) => ['payroll', 'summary', filter],
-  checks: (filter) => ['payroll', 'checks', filter],
+  getSummary: (filter) => ['payroll', 'summary', filter],
+  getChecks: (filter) => ['payroll', 'checks', filter],
 };
 const mutationMeta = { topics: ['payroll'] };
 
 /** @param {{ date?: string, branchId: string | null }} filter */
 export function usePayrollQuery(filter) {
   return useQuery({
-    queryKey: payrollKeys.summary(filter),
+    queryKey: payrollKeys.getSummary(filter),
     queryFn: () => fetchPayroll(filter),
     meta: { topics: [...PAY_TOPICS, 'absences', 'expenses'] },
   });
@@ -19,7 +19,7 @@ export function usePayrollQuery(filter) {
 
 export function usePayrollChecksQuery(filter) {
   return useQuery({
-    queryKey: payrollKeys.checks(filter),
+    queryKey: payrollKeys.getChecks(filter),
     queryFn: () => fetchPayrollChecks(filter),
     meta: { topics: [...PAY_TOPICS, 'absences', 'rota'] },
   });

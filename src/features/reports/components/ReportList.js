@@ -40,7 +40,7 @@ function FigureRow({ metric, row, currency, ...rowProps }) {
   );
 }
 
-/** Sits above the members, whose list can be hundreds of rows long. */
+/** Renders above the members, whose list can be hundreds of rows long. */
 function ReportSummary({ metric, report: { totals, branches, currency } }) {
   return (
     <>

@@ -4,15 +4,15 @@ import { useHasPermission } from '../../session';
 import { fetchHoursReport, fetchMemberStatistics, fetchPlannedCost } from '../api/reportRequests';
 
 const reportKeys = {
-  hours: (filter) => ['reports', 'hours', filter],
-  plannedCost: (week) => ['reports', 'plannedCost', week],
-  statistics: (membershipId) => ['reports', 'statistics', membershipId],
+  getHours: (filter) => ['reports', 'hours', filter],
+  getPlannedCost: (week) => ['reports', 'plannedCost', week],
+  getStatistics: (membershipId) => ['reports', 'statistics', membershipId],
 };
 
 /** @param {{ fromDate: string, toDate: string, branchId: string | null }} filter */
 export function buildHoursReportOptions(filter) {
   return {
-    queryKey: reportKeys.hours(filter),
+    queryKey: reportKeys.getHours(filter),
     queryFn: () => fetchHoursReport(filter),
     meta: { topics: [...PAY_TOPICS, 'absences', 'rota'] },
   };
@@ -23,7 +23,7 @@ export const useHoursReportQuery = (filter) => useQuery(buildHoursReportOptions(
 /** @param {{ branchId: string, weekStart: string }} week */
 export function usePlannedCostQuery(week) {
   return useQuery({
-    queryKey: reportKeys.plannedCost(week),
+    queryKey: reportKeys.getPlannedCost(week),
     queryFn: () => fetchPlannedCost(week),
     enabled: useHasPermission('reports.view'),
     meta: { topics: ['rota', 'members', 'organisation'] },
@@ -32,7 +32,7 @@ export function usePlannedCostQuery(week) {
 
 export function useMemberStatisticsQuery(membershipId) {
   return useQuery({
-    queryKey: reportKeys.statistics(membershipId),
+    queryKey: reportKeys.getStatistics(membershipId),
     queryFn: () => fetchMemberStatistics(membershipId),
     meta: { topics: [...PAY_TOPICS, 'absences'] },
   });

@@ -5,7 +5,7 @@ import { Banner, DateTile, ListRow, StatusLabel } from '../../../components';
 import { describeChange, formatMemberNames, listGapDays } from '../lib/publishReview';
 import { ExpandableSection } from './ExpandableSection';
 
-// Keeps the gaps within reach when a whole week is new.
+// Limits the change rows rendered above the gaps.
 const INITIAL_CHANGE_COUNT = 4;
 
 function renderChange({ id, date, title, lines, status }) {

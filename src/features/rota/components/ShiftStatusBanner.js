@@ -1,7 +1,7 @@
 import { Banner } from '../../../components';
 import { needsCover } from '../lib/shiftStates';
 
-/** Says what is unusual about a stored shift. `isStale` means that it has changed since the form was filled. */
+/** Shows the status of a stored shift. `isStale` means that it has changed since the form was filled. */
 export function ShiftStatusBanner({ shift, isStale, canLeave, onReload, onFindCover }) {
   if (isStale) {
     return (

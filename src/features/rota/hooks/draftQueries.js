@@ -6,7 +6,7 @@ import { useRotaMutation } from './useRotaMutation';
 /** The diff is not cached, so a review never shows an earlier draft. */
 export function useDraftDiffQuery(rotaWeekId) {
   return useQuery({
-    queryKey: rotaKeys.diff(rotaWeekId),
+    queryKey: rotaKeys.getDiff(rotaWeekId),
     queryFn: () => fetchDraftDiff(rotaWeekId),
     gcTime: 0,
     meta: { topics: ROTA_TOPICS },

@@ -26,7 +26,7 @@ const includesWeek = (weeks, { branchId, weekStart }) =>
 
 function buildQueryOptions(week, persistedWeeks) {
   return {
-    queryKey: rotaKeys.week(week),
+    queryKey: rotaKeys.getWeek(week),
     queryFn: () => fetchRotaWeek(week),
     ...(includesWeek(persistedWeeks, week)
       ? createPersistedQueryOptions(ROTA_TOPICS)

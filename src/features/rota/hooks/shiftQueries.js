@@ -5,7 +5,7 @@ import { useRotaMutation } from './useRotaMutation';
 
 export function useShiftSuggestionsQuery(branchId) {
   return useQuery({
-    queryKey: rotaKeys.shiftSuggestions(branchId),
+    queryKey: rotaKeys.getShiftSuggestions(branchId),
     queryFn: () => fetchShiftSuggestions(branchId),
     meta: { topics: ['rota'] },
   });
@@ -19,7 +19,7 @@ export function useRoleLabels(branchId, members) {
 
 export function useShiftPreviewQuery(shift, { isEnabled = true } = {}) {
   return useQuery({
-    queryKey: rotaKeys.shiftPreview(shift),
+    queryKey: rotaKeys.getShiftPreview(shift),
     queryFn: () => fetchShiftPreview(shift),
     enabled: isEnabled,
     placeholderData: keepPreviousData,

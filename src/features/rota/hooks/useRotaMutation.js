@@ -8,6 +8,6 @@ export function useRotaMutation(mutationFn, options) {
     ...options,
     mutationFn,
     meta: { topics: ['rota'] },
-    onSuccess: ({ rotaWeek }) => queryClient.setQueryData(rotaKeys.week(rotaWeek), rotaWeek),
+    onSuccess: ({ rotaWeek }) => queryClient.setQueryData(rotaKeys.getWeek(rotaWeek), rotaWeek),
   });
 }

@@ -48,7 +48,7 @@ export function useShiftMoves(rotaWeek) {
     );
   }, [rotaWeek.shifts, pendingMoves]);
 
-  const sendMove = (shift, target) => mutateAsync({ queryKey: rotaKeys.week(rotaWeek), shift, target });
+  const sendMove = (shift, target) => mutateAsync({ queryKey: rotaKeys.getWeek(rotaWeek), shift, target });
   const undoMove = (shift) =>
     sendMove(shift, { membershipId: shift.membershipId, date: shift.date }).catch(reportRefusal);
 

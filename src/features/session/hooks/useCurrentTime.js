@@ -1,9 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { toLocalDateTime } from '../../../lib/dates';
+import { MINUTE_MS, toLocalDateTime } from '../../../lib/dates';
 import { useProfile } from './useProfile';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 1000;
 
 // Timers are suspended in the background, so returning to the foreground also counts as a tick.

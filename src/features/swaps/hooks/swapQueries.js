@@ -14,10 +14,10 @@ import {
 const swapKeys = {
   overview: ['swaps', 'overview'],
   list: ['swaps', 'list'],
-  detail: (swapId) => ['swaps', 'detail', swapId],
-  shiftState: (shiftId) => ['swaps', 'shiftState', shiftId],
-  options: (shiftId) => ['swaps', 'options', shiftId],
-  preview: (terms) => ['swaps', 'preview', terms],
+  getDetail: (swapId) => ['swaps', 'detail', swapId],
+  getShiftState: (shiftId) => ['swaps', 'shiftState', shiftId],
+  getOptions: (shiftId) => ['swaps', 'options', shiftId],
+  getPreview: (terms) => ['swaps', 'preview', terms],
 };
 const meta = { topics: ['swaps', 'rota', 'absences', 'members'] };
 
@@ -35,7 +35,7 @@ export function useSwapsQuery() {
 
 export function useSwapQuery(swapId) {
   return useQuery({
-    queryKey: swapKeys.detail(swapId),
+    queryKey: swapKeys.getDetail(swapId),
     queryFn: () => fetchSwap(swapId),
     meta: { topics: [...meta.topics, 'cover', 'availability'] },
   });
@@ -43,26 +43,26 @@ export function useSwapQuery(swapId) {
 
 export function useShiftSwapStateQuery(shiftId) {
   return useQuery({
-    queryKey: swapKeys.shiftState(shiftId),
+    queryKey: swapKeys.getShiftState(shiftId),
     queryFn: () => fetchShiftSwapState(shiftId),
     meta,
   });
 }
 
 export function useSwapOptionsQuery(shiftId) {
-  return useQuery({ queryKey: swapKeys.options(shiftId), queryFn: () => fetchSwapOptions(shiftId), meta });
+  return useQuery({ queryKey: swapKeys.getOptions(shiftId), queryFn: () => fetchSwapOptions(shiftId), meta });
 }
 
 /** Fetched once for each confirmation. It has no topics, because a refetch after sending would be refused as a duplicate. */
 export function useSwapPreviewQuery(terms) {
-  return useQuery({ queryKey: swapKeys.preview(terms), queryFn: () => previewSwap(terms), gcTime: 0 });
+  return useQuery({ queryKey: swapKeys.getPreview(terms), queryFn: () => previewSwap(terms), gcTime: 0 });
 }
 
 function useSwapMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (swap) => queryClient.setQueryData(swapKeys.detail(swap.id), swap),
+    onSuccess: (swap) => queryClient.setQueryData(swapKeys.getDetail(swap.id), swap),
     meta: { topics: ['swaps', 'rota'] },
   });
 }

@@ -28,7 +28,7 @@ export function formatSwapDates({ fromShift, toShift }) {
   return [...new Set([firstShift.date, secondShift.date])].map(formatDate).join(' and ');
 }
 
-/** Returns the `Banner` props that say where a swap stands and what happens next. */
+/** Returns the `Banner` props for a swap's status and next step. */
 export function describeSwapProgress({ status, fromMember, toMember, needsApproval, canAccept, canApprove }) {
   const nextStep = needsApproval ? 'it goes to a manager to approve.' : 'the rota changes straight away.';
   if (canAccept)

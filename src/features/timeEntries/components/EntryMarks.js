@@ -1,6 +1,6 @@
 import { StatusLabel } from '../../../components';
 
-/** The labels that say how an entry came to have its times. */
+/** The labels for the source of an entry's times. */
 export function EntryMarks({ entry }) {
   return (
     <>

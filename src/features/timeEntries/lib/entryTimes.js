@@ -1,7 +1,7 @@
 import { formatTimeRange } from '../../../lib/dateFormats';
+import { MINUTE_MS } from '../../../lib/dates';
 import { formatDuration } from '../../../lib/numberFormats';
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 const SUGGESTED_BREAK_MINUTES = 30;
 

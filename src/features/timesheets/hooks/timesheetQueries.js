@@ -4,18 +4,18 @@ import { fetchTeamTimesheets, fetchTimesheet } from '../api/timesheetRequests';
 
 const timesheetKeys = {
   allMembers: ['timesheets', 'member'],
-  member: (filter) => ['timesheets', 'member', filter],
-  team: (filter) => ['timesheets', 'team', filter],
+  getMember: (filter) => ['timesheets', 'member', filter],
+  getTeam: (filter) => ['timesheets', 'team', filter],
 };
 const meta = { topics: PAY_TOPICS };
 
 /** @param {{ membershipId: string, date?: string, branchId?: string }} filter */
 export const useTimesheetQuery = (filter) =>
-  useQuery({ queryKey: timesheetKeys.member(filter), queryFn: () => fetchTimesheet(filter), meta });
+  useQuery({ queryKey: timesheetKeys.getMember(filter), queryFn: () => fetchTimesheet(filter), meta });
 
 /** @param {{ date?: string, branchId: string | null }} filter */
 export const useTeamTimesheetsQuery = (filter) =>
-  useQuery({ queryKey: timesheetKeys.team(filter), queryFn: () => fetchTeamTimesheets(filter), meta });
+  useQuery({ queryKey: timesheetKeys.getTeam(filter), queryFn: () => fetchTeamTimesheets(filter), meta });
 
 /** Returns a function that marks entries as approved in the cached timesheets, ahead of the refetch. */
 export function useMarkEntriesApproved() {
