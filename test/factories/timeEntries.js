@@ -1,10 +1,5 @@
 /** `EntryTimes` in GMT. A null `endTime` is an open entry. */
-export function buildEntryTimes({
-  date = '2027-01-11',
-  startTime = '09:00',
-  endTime = '17:00',
-  ...overrides
-} = {}) {
+function buildEntryTimes({ date = '2027-01-11', startTime = '09:00', endTime = '17:00', ...overrides } = {}) {
   const toInstant = (time) => time && `${date}T${time}:00.000Z`;
   return {
     date,

@@ -67,12 +67,10 @@ describe('Team tab', () => {
 
 describe('Add staff', () => {
   it('explains the skipped lines and keeps the text when no name is usable', async () => {
-    apiMock
-      .onPost('/members/preview')
-      .reply(200, {
-        names: [],
-        skippedLines: [{ lineNumber: 1, text: 'Tom Hale', reason: 'Already on the team.' }],
-      });
+    apiMock.onPost('/members/preview').reply(200, {
+      names: [],
+      skippedLines: [{ lineNumber: 1, text: 'Tom Hale', reason: 'Already on the team.' }],
+    });
     await renderApp({ profile: buildManagerProfile(), path: '/members/new' });
     await fillField('Names, one on each line', 'Tom Hale');
 

@@ -30,13 +30,11 @@ it("shows the server's field error for a custom range", async () => {
   await renderReports();
   await pressButton('Last 5 weeks, change');
   await pressControl('radio', 'Choose dates');
-  apiMock
-    .onGet('/reports/hours')
-    .reply(400, {
-      code: 'validation_failed',
-      message: 'Refused.',
-      fieldErrors: { toDate: 'Choose 400 days or fewer.' },
-    });
+  apiMock.onGet('/reports/hours').reply(400, {
+    code: 'validation_failed',
+    message: 'Refused.',
+    fieldErrors: { toDate: 'Choose 400 days or fewer.' },
+  });
 
   await pickDateTime('First day', '2024-01-01');
   await pressButton('Show report');

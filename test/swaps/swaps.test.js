@@ -9,13 +9,11 @@ describe('swap picker', () => {
 
   beforeEach(async () => {
     const toShift = buildSwapShift({ id: 'shift-2', date: '2027-01-14' });
-    apiMock
-      .onGet('/shifts/shift-1/swap-options')
-      .reply(200, {
-        fromShift: buildSwapShift(),
-        exchanges: [{ toMember, toShift, isRoleMismatch: false }],
-        giveAways: [],
-      });
+    apiMock.onGet('/shifts/shift-1/swap-options').reply(200, {
+      fromShift: buildSwapShift(),
+      exchanges: [{ toMember, toShift, isRoleMismatch: false }],
+      giveAways: [],
+    });
     apiMock.onPost('/swaps/preview').reply(200, { needsApproval: true, warnings: [warning] });
     apiMock.onPost('/swaps').reply(201, buildSwap({ toMember }));
     await renderApp({ path: '/shifts/shift-1/swap' });

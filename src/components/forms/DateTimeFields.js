@@ -9,7 +9,7 @@ import { Touchable } from '../Touchable';
 import { FIELD_CONTROL_STYLE, FieldFrame } from './FieldFrame';
 
 /** Looks like a field, shows `text`, and opens a picker through `onPress`. */
-export function PickerButton({ label, text, placeholder = 'Choose', onPress, ...frameProps }) {
+function PickerButton({ label, text, placeholder = 'Choose', onPress, ...frameProps }) {
   return (
     <FieldFrame label={label} {...frameProps}>
       <Touchable

@@ -8,12 +8,9 @@ import { addMinutes } from '../../lib/timeZones.js';
 const RETENTION_MINUTES = 24 * 60;
 
 export const idempotencyHeadersSchema = z.object({
-  'idempotency-key': z
-    .uuid('Idempotency-Key must be a UUID')
-    .optional()
-    .meta({
-      description: 'Repeating a key within 24 hours returns the first result instead of writing again.',
-    }),
+  'idempotency-key': z.uuid('Idempotency-Key must be a UUID').optional().meta({
+    description: 'Repeating a key within 24 hours returns the first result instead of writing again.',
+  }),
 });
 
 /** Runs `operation(tx)` once for the request's `Idempotency-Key`, and resolves to its JSON-serialisable result. */
