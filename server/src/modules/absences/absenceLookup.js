@@ -42,7 +42,7 @@ const selectAbsences = defineStatement('select_absences', buildAbsenceQuery);
 
 /**
  * Lists the approved leave and the sickness episodes that touch an inclusive date range.
- * `kind` is confidential: pass it through `getVisibleAbsenceKind` before it reaches a response.
+ * `kind` is confidential: check `canViewSickness` before it reaches a response.
  */
 export function listAbsences(context, { membershipIds, fromDate, toDate }) {
   return selectAbsences(context, { membershipIds, fromDate, toDate });

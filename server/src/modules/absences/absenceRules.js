@@ -10,7 +10,7 @@ const PROJECTED_DAY_COUNT = 14;
 export const canViewSickness = (actor, member) => canViewMemberRecords(actor, 'staff.view', member);
 
 /** Leave is masked too, because otherwise `away` would mean sickness. */
-export const getVisibleAbsenceKind = (actor, member, absence) =>
+const getVisibleAbsenceKind = (actor, member, absence) =>
   canViewSickness(actor, member) ? absence.kind : 'away';
 
 export const canViewLeave = (actor, member) => canViewMemberRecords(actor, 'leave.approve', member);

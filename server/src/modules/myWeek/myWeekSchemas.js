@@ -28,7 +28,7 @@ const ownShiftSchema = z
     ...publishedShiftShape,
     colleagues: colleaguesSchema
       .nullable()
-      .meta({ description: 'Null before yesterday and after the next seven days.' }),
+      .meta({ description: 'Null once the shift has ended, and after the next seven days.' }),
     workedMinutes: z.int().nullable(),
     isAway: z.boolean(),
   })

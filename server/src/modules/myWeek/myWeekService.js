@@ -60,7 +60,7 @@ export async function getMyWeek(context, actor) {
   const { shifts, leaveTotals, dueTasks, latestUnread } = await selectMyWeek(context, {
     membershipId: actor.membershipId,
     branchIds: actor.accessibleBranchIds,
-    colleaguesFromDate: addDays(today, -1),
+    currentTime,
     colleaguesToDate: addDays(today, COLLEAGUE_DAY_COUNT - 1),
     yearStartDate: leaveYear.startDate,
     yearEndDate: leaveYear.endDate,

@@ -35,13 +35,16 @@ const workedMinutes = sql`(
 
 const shiftColumns = { ...getTableColumns(publishedShifts), branchName: branches.name };
 
-/** The published shifts of `membershipId`. `colleagues` is null outside its own, narrower date range. */
+const isUpcoming = sql`${publishedShifts.end} > ${sql.placeholder('currentTime')}
+  and ${publishedShifts.date} <= ${sql.placeholder('colleaguesToDate')}`;
+
+/** The published shifts of `membershipId`. `colleagues` is null once a shift has ended, and after `colleaguesToDate`. */
 export const buildMemberShiftQuery = (db) =>
   db
     .select({
       ...shiftColumns,
       workedMinutes,
-      colleagues: sql`case when ${between(publishedShifts.date, sql.placeholder('colleaguesFromDate'), sql.placeholder('colleaguesToDate'))} then ${overlappingColleagues} end`,
+      colleagues: sql`case when ${isUpcoming} then ${overlappingColleagues} end`,
     })
     .from(publishedShifts)
     .innerJoin(branches, eq(branches.id, publishedShifts.branchId))
