@@ -10,3 +10,12 @@ export function groupBy(items, getKey) {
 }
 
 export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
+
+/** `items.flatMap(listValues)`, for hot paths: V8's own is several times slower than this loop. */
+export function concatMap(items, listValues) {
+  const values = [];
+  for (const item of items) {
+    for (const value of listValues(item)) values.push(value);
+  }
+  return values;
+}

@@ -4,7 +4,7 @@ import { coverRules } from '../../db/schema/cover.js';
 import { memberships } from '../../db/schema/memberships.js';
 import { branches } from '../../db/schema/organisations.js';
 import { publishedShifts, shifts } from '../../db/schema/rota.js';
-import { groupBy } from '../../lib/collections.js';
+import { concatMap, groupBy } from '../../lib/collections.js';
 import { addDays } from '../../lib/dates.js';
 import { buildAbsenceQuery } from '../absences/absenceLookup.js';
 import { isCoveringShift } from '../rota/coverage.js';
@@ -101,7 +101,7 @@ export async function loadBranchCovers(
   const selectCover = isPublishedCopy ? selectPublishedCover : selectWorkingCover;
   const { activeBranches, rules, groups } = await selectCover(context, { branchIds, ...range });
 
-  const membershipIds = [...new Set(groups.flatMap((group) => group.membershipIds))];
+  const membershipIds = [...new Set(concatMap(groups, (group) => group.membershipIds))];
   const { assignees, absences } = await selectAssignees(context, { membershipIds, ...range });
   const absencesByMember = groupBy(absences, (absence) => absence.membershipId);
   const assigneesById = new Map(
@@ -114,9 +114,10 @@ export async function loadBranchCovers(
   return activeBranches.map((branch) => ({
     branch,
     rules: rules.filter((rule) => rule.branchId === branch.id),
-    shifts: groups
-      .filter((group) => group.branchId === branch.id)
-      .flatMap((group) => expandShiftGroup(group, assigneesById)),
+    shifts: concatMap(
+      groups.filter((group) => group.branchId === branch.id),
+      (group) => expandShiftGroup(group, assigneesById),
+    ),
     absences,
     fromDate,
     toDate,
