@@ -17,14 +17,14 @@ export function MemberAccessSection({ member }) {
         <ListRow
           title="Role and branches"
           subtitle={joinDetails(member.roleName, formatList(member.branchNames))}
-          leading={<IconTile icon={KeyRound} tone="violet" size={36} />}
+          leading={<IconTile icon={KeyRound} tone="violet" />}
           onPress={() => setOpenSheetName('access')}
         />
         {member.canIssueResetCode && (
           <ListRow
             title="Forgotten password"
             subtitle="Give them a one-time code."
-            leading={<IconTile icon={LockKeyhole} tone="info" size={36} />}
+            leading={<IconTile icon={LockKeyhole} tone="info" />}
             onPress={() => setOpenSheetName('resetCode')}
           />
         )}

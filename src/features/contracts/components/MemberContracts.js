@@ -44,7 +44,7 @@ export function MemberContracts({ member }) {
         <ListRow
           title="No contract yet"
           subtitle="It sets hours, leave and pay."
-          leading={<IconTile icon={FilePen} tone="neutral" size={36} />}
+          leading={<IconTile icon={FilePen} tone="neutral" />}
           action={
             canEdit && (
               <Button

@@ -14,7 +14,7 @@ function DetailRow({ icon, tone, label, text, onOpen }) {
       title={text || 'Not set'}
       titleColor={text ? 'text' : 'textMuted'}
       subtitle={label}
-      leading={<IconTile icon={icon} tone={text ? tone : 'neutral'} size={36} />}
+      leading={<IconTile icon={icon} tone={text ? tone : 'neutral'} />}
       onPress={text && onOpen ? () => onOpen(text) : undefined}
     />
   );

@@ -10,13 +10,13 @@ export function AddOrganisationRows() {
       <ListRow
         title="Join with a code"
         subtitle="Your team already uses Rotaloom, and has invited you."
-        leading={<IconTile icon={QrCode} tone="teal" size={52} />}
+        leading={<IconTile icon={QrCode} tone="teal" />}
         onPress={() => navigation.navigate('Join')}
       />
       <ListRow
         title="Create an organisation"
         subtitle="You run the team. Set it up, then invite your staff."
-        leading={<IconTile icon={Building} size={52} />}
+        leading={<IconTile icon={Building} />}
         onPress={() => navigation.navigate('CreateOrganisation')}
       />
     </RowGroup>
