@@ -17,7 +17,7 @@ const START_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
   label: `${index + 1}${ORDINAL_SUFFIXES[index + 1] ?? 'th'} of the month`,
 }));
 
-const PREVIEW_TITLES = ['Last period', 'This period', 'Next period'];
+const PREVIEW_LABELS = ['Last period', 'This period', 'Next period'];
 
 export function PayPeriodFields({ control }) {
   const payPeriod = useWatch({ control, name: 'payPeriod' });
@@ -45,11 +45,10 @@ export function PayPeriodFields({ control }) {
         <RowGroup>
           {periods.map((period, index) => (
             <ListRow
-              key={PREVIEW_TITLES[index]}
-              title={PREVIEW_TITLES[index]}
-              titleColor="textMuted"
-              titleAccessory={period.lockId && <StatusLabel label="Locked" />}
-              value={formatPayPeriod(period)}
+              key={PREVIEW_LABELS[index]}
+              title={formatPayPeriod(period)}
+              subtitle={PREVIEW_LABELS[index]}
+              trailing={period.lockId && <StatusLabel label="Locked" />}
             />
           ))}
         </RowGroup>
