@@ -49,6 +49,7 @@ test('leave decisions', async ({ demo, server, openDevice }) => {
   await saveScreenshot(page, 'leave-decision-decline');
   await page.reload();
   await pressButton(page, 'Propose dates');
+  await saveScreenshot(page, 'leave-decision-propose-empty');
   await pressButton(page, 'Thursday 21 January');
   await pressButton(page, 'Monday 25 January');
   await expect(getText(page, /^21 – 25 Jan/)).toBeVisible();
@@ -84,6 +85,7 @@ test('leave of a new starter', async ({ team, openDevice }) => {
   await createContract(team, team.staff, { startDate: '2027-04-12' });
   const page = await openDevice(team.manager, `/leave/members/${team.staff.id}`);
   await pressButton(page, 'Adjust allowance');
+  await saveScreenshot(page, 'leave-starter-suggestion');
   await pressButton(page, 'Use this');
   await saveScreenshot(page, 'leave-starter-adjustment');
 });
