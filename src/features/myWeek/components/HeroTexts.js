@@ -17,4 +17,8 @@ export function HeroTexts({ caption, headline, detail }) {
   );
 }
 
-const styles = StyleSheet.create({ texts: { gap: 2 }, detail: { maxWidth: '80%' } });
+const styles = StyleSheet.create({
+  texts: { gap: 2 },
+  // Wraps `detail` before the watermark of HeroCard, which lowers the text's contrast.
+  detail: { marginRight: 96 },
+});

@@ -53,6 +53,6 @@ export function ShiftFields({ form, branchId, members, dayOptions, isNew, canRea
 
 const styles = StyleSheet.create({
   assignment: { flexDirection: 'row', gap: 10 },
-  staff: { flex: 4, minWidth: 0 },
-  day: { flex: 3, minWidth: 0 },
+  staff: { flex: 8, minWidth: 0 },
+  day: { flex: 7, minWidth: 0 },
 });
