@@ -31,7 +31,7 @@ export function TopBar({ title, subtitle, onSubtitlePress, children }) {
             <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.subtitle}>
               {subtitle}
             </AppText>
-            {onSubtitlePress && <ChevronDown size={14} color={colors.textMuted} />}
+            {onSubtitlePress && <ChevronDown size={14} color={colors.textMuted} style={styles.chevron} />}
           </View>
         )}
         <AppText
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   centredTitles: { flexDirection: 'column-reverse', alignItems: 'center' },
   subtitleLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  chevron: { flexShrink: 0 },
   subtitle: { flexShrink: 1 },
   actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 8 },
 });

@@ -21,8 +21,8 @@ export function WeeklyChart({ metric, series, weeks, currency }) {
   const theme = useTheme();
   const width = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
   const isScrollable = weeks.length > MAX_VISIBLE_BAR_COUNT;
-  // Part of a bar at the edge shows that the chart scrolls.
-  const slotWidth = width / (isScrollable ? MAX_VISIBLE_BAR_COUNT - 0.2 : weeks.length);
+  // Only whole bars are visible, because a clipped value would read as a different number.
+  const slotWidth = width / Math.min(weeks.length, MAX_VISIBLE_BAR_COUNT);
   const spacing = slotWidth - BAR_WIDTH;
   const paddingLeft = spacing / 2 - LABEL_OVERHANG;
   const maxValue = Math.max(1, ...weeks.map((week) => metric.getValue(week) ?? 0));
@@ -74,6 +74,7 @@ export function WeeklyChart({ metric, series, weeks, currency }) {
         disablePress
         nestedScrollEnabled
         disableScroll={!isScrollable}
+        showScrollIndicator={isScrollable}
         scrollToEnd={isScrollable}
         scrollAnimation={false}
       />
