@@ -47,20 +47,22 @@ function PresentedSheet({ isDraggable = true, canSwipeToClose = isDraggable, onC
     };
   }, [requestClose]);
 
-  // Every other `pressBehavior` moves the sheet, whereas `onClose` decides whether it closes.
+  // The library's backdrop only dims. It ignores touches until the opening animation has started, and each
+  // other `pressBehavior` moves the sheet, whereas `onClose` decides whether it closes.
   const renderBackdrop = useCallback(
     (props) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior="none"
-        style={[props.style, styles.backdrop]}
-      >
+      <>
+        <BottomSheetBackdrop
+          {...props}
+          accessible={false}
+          appearsOnIndex={0}
+          disappearsOnIndex={-1}
+          opacity={1}
+          pressBehavior="none"
+          style={[props.style, styles.backdrop]}
+        />
         <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
-      </BottomSheetBackdrop>
+      </>
     ),
     [requestClose, styles],
   );
